@@ -1,0 +1,33 @@
+// Every object of a user is under one of two prefixes, and every object of a photo under one. A deletion lists the
+// prefix, and so also finds an object that an interrupted call wrote and never recorded.
+
+export const UPLOAD_ROOT_PREFIX = "uploads/";
+
+export function buildUploadPrefix(userId) {
+  return `${UPLOAD_ROOT_PREFIX}${userId}/`;
+}
+
+export function buildUploadKey(userId, clientId) {
+  return `${buildUploadPrefix(userId)}${clientId}.jpg`;
+}
+
+export function buildUserMediaPrefix(userId) {
+  return `media/users/${userId}/`;
+}
+
+export function buildPhotoPrefix(userId, photoId) {
+  return `${buildUserMediaPrefix(userId)}photos/${photoId}/`;
+}
+
+export function buildAvatarPrefix(userId, clientId) {
+  return `${buildUserMediaPrefix(userId)}avatars/${clientId}/`;
+}
+
+/** Guide images belong to the guide, so they outlive the account of the editor who added them. */
+export function buildContentImagePrefix(clientId) {
+  return `media/content/${clientId}/`;
+}
+
+export function buildMediaUrl(mediaBaseUrl, key) {
+  return `${mediaBaseUrl.replace(/\/+$/, "")}/${key}`;
+}
