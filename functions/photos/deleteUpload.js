@@ -1,0 +1,15 @@
+import { onCall } from "firebase-functions/https";
+import * as v from "valibot";
+import { getObjectStore } from "../clients/objectStore.js";
+import { requireSignedInUser } from "../common/callers.js";
+import { parseArguments } from "../common/parseArguments.js";
+import { assertOwnUploadKey, uploadKeySchema } from "./uploads.js";
+
+const argumentsSchema = v.object({ key: uploadKeySchema });
+
+export const deleteUpload = onCall(async (request) => {
+  const user = await requireSignedInUser(request);
+  const { key } = parseArguments(argumentsSchema, request.data);
+  assertOwnUploadKey(user.id, key);
+  await getObjectStore().deleteObject(key);
+});

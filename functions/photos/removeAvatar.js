@@ -1,0 +1,5 @@
+import { replaceAvatar } from "./replaceAvatar.js";
+
+export function removeAvatar(userId) {
+  return replaceAvatar(userId, null);
+}
