@@ -1,0 +1,82 @@
+import { StyleSheet, View } from "react-native";
+import { RADII, SPACING } from "../lib/designTokens";
+import AppIcon from "./AppIcon";
+import PressableControl from "./PressableControl";
+import RemoteImage from "./RemoteImage";
+import SurfaceCard from "./SurfaceCard";
+import TitleBlock from "./TitleBlock";
+
+/**
+ * A card with a thumbnail (or `leading`), a title, and `children` beneath the title.
+ * `trailing` replaces the chevron and is outside the pressable area, so it can hold buttons.
+ */
+export default function CompactRow({
+  title,
+  subtitle,
+  accessibilityLabel,
+  imageUrl,
+  fallbackIcon,
+  imageSize = 72,
+  leading,
+  trailing,
+  onPress,
+  style,
+  children,
+}) {
+  const rowContent = (
+    <>
+      {leading ?? (
+        <RemoteImage
+          uri={imageUrl}
+          fallbackIcon={fallbackIcon}
+          style={{
+            width: imageSize,
+            height: imageSize,
+            borderRadius: RADII.control,
+          }}
+        />
+      )}
+      <TitleBlock title={title} subtitle={subtitle} numberOfLines={2}>
+        {children}
+      </TitleBlock>
+    </>
+  );
+
+  return (
+    <SurfaceCard style={[styles.card, style]}>
+      {onPress ? (
+        <PressableControl
+          label={accessibilityLabel ?? title}
+          accessibilityHint={subtitle}
+          onPress={onPress}
+          style={styles.content}
+        >
+          {rowContent}
+          {!trailing && (
+            <AppIcon name="chevron-forward" size={16} color="secondaryText" />
+          )}
+        </PressableControl>
+      ) : (
+        <View style={styles.content}>{rowContent}</View>
+      )}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", padding: 0 },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
+  trailing: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+    paddingRight: SPACING.md,
+  },
+});

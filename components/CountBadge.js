@@ -1,0 +1,40 @@
+import { StyleSheet, View } from "react-native";
+import { RADII } from "../lib/designTokens";
+import { useThemedStyles } from "../lib/hooks/useThemedStyles";
+import AppText from "./AppText";
+
+const MAX_DISPLAYED_COUNT = 99;
+
+/** Renders nothing when `count` is 0 or unknown. */
+export default function CountBadge({ count, style }) {
+  const styles = useThemedStyles(createStyles);
+
+  if (!count) {
+    return null;
+  }
+  return (
+    <View style={[styles.badge, style]}>
+      <AppText
+        variant="badge"
+        color="onFill"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+      >
+        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+      </AppText>
+    </View>
+  );
+}
+
+function createStyles(palette) {
+  return StyleSheet.create({
+    badge: {
+      justifyContent: "center",
+      minWidth: 20,
+      minHeight: 20,
+      paddingHorizontal: 5,
+      borderRadius: RADII.pill,
+      backgroundColor: palette.accentFill,
+    },
+  });
+}

@@ -1,0 +1,17 @@
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "../lib/designTokens";
+import GroupLabel from "./GroupLabel";
+
+export default function MenuGroup({ title, style, children }) {
+  return (
+    <View style={[styles.group, style]}>
+      {Boolean(title) && <GroupLabel style={styles.label}>{title}</GroupLabel>}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xl },
+  label: { marginBottom: SPACING.xs },
+});

@@ -1,0 +1,6 @@
+import { use } from "react";
+import { PaletteContext } from "../contexts/PaletteContext";
+
+export function usePalette() {
+  return use(PaletteContext);
+}
