@@ -1,0 +1,69 @@
+import { once } from "node:events";
+import { connect, createServer } from "node:net";
+import { LOOPBACK_HOST } from "./addresses.js";
+
+/** Starts a TCP proxy from `host`:`port` to the loopback `targetPort`, with controls that inject network faults. */
+export async function startTcpProxy({
+  host = LOOPBACK_HOST,
+  port = 0,
+  targetPort,
+}) {
+  const clientSockets = new Set();
+  let isConnected = true;
+  let pendingDrop = null;
+
+  function forwardConnection(clientSocket) {
+    const targetSocket = connect({
+      host: LOOPBACK_HOST,
+      port: targetPort,
+      noDelay: true,
+    });
+    clientSockets.add(clientSocket);
+    clientSocket.on("data", (chunk) => {
+      if (!pendingDrop || !chunk.includes(pendingDrop.requestText)) return;
+      const { onDrop } = pendingDrop;
+      pendingDrop = null;
+      targetSocket.unpipe(clientSocket);
+      targetSocket.resume().once("data", () => {
+        clientSocket.resetAndDestroy();
+        onDrop();
+      });
+    });
+    clientSocket.on("close", () => {
+      clientSockets.delete(clientSocket);
+      targetSocket.destroy();
+    });
+    targetSocket.on("error", () => clientSocket.destroy());
+    clientSocket.pipe(targetSocket).pipe(clientSocket);
+  }
+
+  function cutConnections() {
+    isConnected = false;
+    for (const socket of clientSockets) socket.destroy();
+  }
+
+  const server = createServer({ noDelay: true }, (clientSocket) => {
+    clientSocket.on("error", () => clientSocket.destroy());
+    if (isConnected) forwardConnection(clientSocket);
+    else clientSocket.resetAndDestroy();
+  });
+  await once(server.listen(port, host), "listening");
+
+  return {
+    port: server.address().port,
+    disconnect: cutConnections,
+    reconnect() {
+      isConnected = true;
+    },
+    /** Forwards the next request that contains `requestText`, and resolves after discarding its response. */
+    dropNextResponse(requestText) {
+      return new Promise((resolve) => {
+        pendingDrop = { requestText, onDrop: resolve };
+      });
+    },
+    async close() {
+      cutConnections();
+      await once(server.close(), "close");
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import { getFirestore, Timestamp } from "firebase-admin/firestore";
+import { convertSnapshot } from "../../functions/common/documents";
+
+const INSTANT_FIELD_PATTERN = /(At|Until)$/;
+
+function convertInstants(fields) {
+  return Object.fromEntries(
+    Object.entries(fields).map(([name, value]) => {
+      const isInstant =
+        INSTANT_FIELD_PATTERN.test(name) && typeof value === "number";
+      return [name, isInstant ? Timestamp.fromMillis(value) : value];
+    }),
+  );
+}
+
+/** Returns `{ id, ...fields }` with instants in epoch milliseconds, or null if `path` does not exist. */
+export async function readDocument(path) {
+  return convertSnapshot(await getFirestore().doc(path).get());
+}
+
+export async function readCollection(path) {
+  const snapshot = await getFirestore().collection(path).get();
+  return snapshot.docs.map(convertSnapshot);
+}
+
+/** Replaces the document at `path`. A number in a field named `…At` or `…Until` is stored as a timestamp. */
+export async function writeDocument(path, fields) {
+  await getFirestore().doc(path).set(convertInstants(fields));
+}
+
+export async function updateDocument(path, fields) {
+  await getFirestore().doc(path).update(convertInstants(fields));
+}

@@ -1,0 +1,3 @@
+export default async function stopTestBackends() {
+  await Promise.all(globalThis.testBackends.map((backend) => backend.close()));
+}
