@@ -1,5 +1,5 @@
 /** The palette keys of each variant of PillButton and RoundIconButton. */
-const BUTTON_VARIANTS = {
+export const BUTTON_VARIANTS = {
   primary: { content: "onFill", fill: "accentFill" },
   success: { content: "onFill", fill: "successFill" },
   danger: { content: "onFill", fill: "errorFill" },

@@ -4,13 +4,17 @@ import {
   getResortDate,
 } from "../functions/domain/resortTime";
 
-/** Returns "21:05" in resort time, or "Fri 9 Jul, 21:05" if `epochMs` is not on the date of `nowMs`. */
+/** Returns "Fri 9 Jul, 21:05" in resort time. */
+export function formatResortDateTime(epochMs) {
+  return `${formatCalendarDate(getResortDate(epochMs))}, ${formatResortTime(epochMs)}`;
+}
+
+/** Returns "21:05" in resort time, preceded by the date unless it is the date of `nowMs`. */
 export function formatRecentTime(epochMs, nowMs) {
-  const resortDate = getResortDate(epochMs);
-  const time = formatResortTime(epochMs);
-  return resortDate === getResortDate(nowMs)
-    ? time
-    : `${formatCalendarDate(resortDate)}, ${time}`;
+  const isCurrentDate = getResortDate(epochMs) === getResortDate(nowMs);
+  return isCurrentDate
+    ? formatResortTime(epochMs)
+    : formatResortDateTime(epochMs);
 }
 
 /** Returns "9 Jul", "9 – 16 Jul" or "28 Jun – 5 Jul". */
