@@ -1,0 +1,64 @@
+import { collection, limit, orderBy, query, where } from "firebase/firestore";
+import { MAX_REVIEW_PHOTO_COUNT } from "../../functions/domain/photoLimits";
+import { callFunction } from "./callFunction";
+import { subscribeToQuery } from "./subscriptions";
+
+function subscribeToPhotos(firebase, constraints, observer) {
+  return subscribeToQuery(
+    query(collection(firebase.firestore, "photos"), ...constraints),
+    observer,
+  );
+}
+
+export function subscribeToApprovedPhotos(firebase, { maxCount }, observer) {
+  return subscribeToPhotos(
+    firebase,
+    [
+      where("status", "==", "approved"),
+      orderBy("createdAt", "desc"),
+      limit(maxCount),
+    ],
+    observer,
+  );
+}
+
+export function subscribeToOwnPhotos(firebase, { userId, maxCount }, observer) {
+  return subscribeToPhotos(
+    firebase,
+    [
+      where("ownerId", "==", userId),
+      orderBy("createdAt", "desc"),
+      limit(maxCount),
+    ],
+    observer,
+  );
+}
+
+export function subscribeToPendingPhotos(firebase, observer) {
+  return subscribeToPhotos(
+    firebase,
+    [where("status", "==", "pending"), orderBy("createdAt", "asc")],
+    observer,
+  );
+}
+
+/** Gives `status` to any number of pending `photos`. Resolves with how many of them now have it. */
+export async function reviewPhotos(firebase, { photos, status }) {
+  const reviews = photos.map(({ id, objectKey }) => ({
+    photoId: id,
+    objectKey,
+  }));
+  let totalReviewedCount = 0;
+  for (let index = 0; index < reviews.length; index += MAX_REVIEW_PHOTO_COUNT) {
+    const { reviewedCount } = await callFunction(firebase, "reviewPhotos", {
+      photos: reviews.slice(index, index + MAX_REVIEW_PHOTO_COUNT),
+      status,
+    });
+    totalReviewedCount += reviewedCount;
+  }
+  return totalReviewedCount;
+}
+
+export function unpublishPhoto(firebase, { photoId }) {
+  return callFunction(firebase, "unpublishPhoto", { photoId });
+}
