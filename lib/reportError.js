@@ -1,6 +1,11 @@
-import { captureException } from "@sentry/react-native";
+let errorReporter = console.error;
 
-/** Sends a handled `error` to Sentry. Has no effect unless the entry point has started crash reporting. */
+/** Replaces the console as the destination of `reportError`. The production entry point sets Sentry. */
+export function setErrorReporter(reporter) {
+  errorReporter = reporter;
+}
+
+/** Records a handled `error` that the team should know about. */
 export function reportError(error) {
-  captureException(error);
+  errorReporter(error);
 }
