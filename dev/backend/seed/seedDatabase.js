@@ -1,0 +1,46 @@
+import { getAuth } from "firebase-admin/auth";
+import { getFirestore } from "firebase-admin/firestore";
+import { convertInstants } from "../convertInstants.js";
+import { buildSeed } from "./buildSeed.js";
+
+const MAX_BATCH_SIZE = 500;
+
+async function importAuthUsers(users) {
+  const { errors } = await getAuth().importUsers(
+    users.map(({ userId, email }) => ({
+      uid: userId,
+      email,
+      emailVerified: true,
+    })),
+  );
+  if (errors.length > 0) {
+    throw new Error(`importUsers failed for ${errors.length} users`, {
+      cause: errors[0].error,
+    });
+  }
+}
+
+async function writeDocuments(documents) {
+  const firestore = getFirestore();
+  for (
+    let startIndex = 0;
+    startIndex < documents.length;
+    startIndex += MAX_BATCH_SIZE
+  ) {
+    const batch = firestore.batch();
+    for (const { path, fields } of documents.slice(
+      startIndex,
+      startIndex + MAX_BATCH_SIZE,
+    )) {
+      batch.set(firestore.doc(path), convertInstants(fields));
+    }
+    await batch.commit();
+  }
+}
+
+/** Writes a season dated from `nowMs` through the default firebase-admin app. */
+export async function seedDatabase({ mediaBaseUrl, nowMs }) {
+  const { users, documents } = buildSeed({ mediaBaseUrl, nowMs });
+  await importAuthUsers(users);
+  await writeDocuments(documents);
+}
