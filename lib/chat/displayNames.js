@@ -1,0 +1,9 @@
+import { RESORT } from "../../functions/domain/resort";
+
+export const ROOM_NAME = `${RESORT.name} room`;
+export const ROOM_DESCRIPTION = "Everyone in the resort";
+
+/** Account deletion removes `displayName` from the user's messages and conversations. */
+export function formatDisplayName(displayName) {
+  return displayName ?? "Deleted user";
+}

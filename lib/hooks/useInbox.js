@@ -1,0 +1,33 @@
+import { subscribeToInbox } from "../api/conversations";
+import { buildInboxEntries } from "../chat/inboxEntries";
+import { useServices } from "../contexts/ServicesContext";
+import { useSession } from "../contexts/SessionContext";
+import { buildAccountCacheKey } from "../offline/storageKeys";
+import { useBlocks } from "./useBlocks";
+import { useOutboxItems } from "./useOutbox";
+import { usePagedSubscription } from "./usePagedSubscription";
+
+const INBOX_PAGE_SIZE = 50;
+
+/** Returns the state of usePagedSubscription with the user's inbox as `entries`. A guest's is empty. */
+export function useInbox() {
+  const { firebase } = useServices();
+  const { userId } = useSession();
+  const { blockedUserIds } = useBlocks();
+  const mutationItems = useOutboxItems("mutations");
+  const { documents, ...listState } = usePagedSubscription(
+    userId && buildAccountCacheKey(userId, "inbox"),
+    INBOX_PAGE_SIZE,
+    (limitCount, observer) =>
+      subscribeToInbox(firebase, { userId, limitCount }, observer),
+  );
+
+  return {
+    ...listState,
+    entries: buildInboxEntries(documents ?? [], {
+      userId,
+      blockedUserIds,
+      mutationItems,
+    }),
+  };
+}
