@@ -81,12 +81,17 @@ service cloud.firestore {
     }
 
     match /conversations/{conversationId} {
-      allow read: if isSignedIn() && request.auth.uid in resource.data.memberIds;
-
       // Members come from the id, because the conversation document is absent until its first message.
+      function isMember() {
+        return isSignedIn() && request.auth.uid in conversationId.split('_');
+      }
+
+      allow get: if isMember();
+      allow list: if isSignedIn() && request.auth.uid in resource.data.memberIds;
+
       match /messages/{messageId} {
-        allow read: if isSignedIn()
-          && (conversationId == 'resort' || request.auth.uid in conversationId.split('_'));
+        allow read: if isMember();
+        allow read: if conversationId == 'resort' && isSignedIn();
       }
     }
 

@@ -1,4 +1,4 @@
-import { FieldValue, getFirestore } from "firebase-admin/firestore";
+import { getFirestore } from "firebase-admin/firestore";
 import { onCall } from "firebase-functions/https";
 import * as v from "valibot";
 import { requireSignedInUser } from "../common/callers.js";
@@ -7,6 +7,7 @@ import { convertSnapshot } from "../common/documents.js";
 import { createPermissionError } from "../common/errors.js";
 import { parseArguments } from "../common/parseArguments.js";
 import { idSchema } from "../domain/fieldSchemas.js";
+import { createAttendance, deleteAttendance } from "./attendance.js";
 
 const argumentsSchema = v.object({
   eventId: idSchema,
@@ -29,42 +30,6 @@ function assertEventAcceptsAttendees(eventId, event) {
   }
 }
 
-/** Moves `updatedAt` too, so that the count reaches the clients' incremental sync. */
-function addCountChange(batch, eventSnapshot, countDelta) {
-  batch.update(eventSnapshot.ref, {
-    attendeeCount: FieldValue.increment(countDelta),
-    updatedAt: FieldValue.serverTimestamp(),
-  });
-}
-
-async function createAttendance({
-  user,
-  eventSnapshot,
-  attendanceSnapshot,
-  isListed,
-}) {
-  assertEventAcceptsAttendees(eventSnapshot.id, convertSnapshot(eventSnapshot));
-  const batch = getFirestore().batch();
-  batch.create(attendanceSnapshot.ref, {
-    userId: user.id,
-    eventId: eventSnapshot.id,
-    createdAt: FieldValue.serverTimestamp(),
-    allowContact: user.allowContact,
-    isListed,
-  });
-  addCountChange(batch, eventSnapshot, 1);
-  await batch.commit();
-}
-
-async function deleteAttendance({ eventSnapshot, attendanceSnapshot }) {
-  const batch = getFirestore().batch();
-  batch.delete(attendanceSnapshot.ref, { exists: true });
-  if (eventSnapshot.exists && !eventSnapshot.get("deletedAt")) {
-    addCountChange(batch, eventSnapshot, -1);
-  }
-  await batch.commit();
-}
-
 /** Sets the caller's attendance. Leaving a cancelled event is allowed; joining one is not. */
 export const setAttendance = onCall(async (request) => {
   const { eventId, isAttending, isListed } = parseArguments(
@@ -82,6 +47,7 @@ export const setAttendance = onCall(async (request) => {
     if (isAttending && attendanceSnapshot.exists) {
       await attendanceSnapshot.ref.update({ isListed });
     } else if (isAttending) {
+      assertEventAcceptsAttendees(eventId, convertSnapshot(eventSnapshot));
       await createAttendance({
         user,
         eventSnapshot,
