@@ -1,0 +1,70 @@
+import { Stack } from "expo-router";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { useReducedMotion } from "react-native-reanimated";
+import FailedMutationPrompt from "../components/FailedMutationPrompt";
+import NotificationCoordinator from "../components/notifications/NotificationCoordinator";
+import OverlayProvider from "../components/overlays/OverlayProvider";
+import { AppearanceProvider } from "../lib/contexts/AppearanceContext";
+import { useLocalSetting } from "../lib/contexts/LocalSettingsContext";
+import { useAccountState } from "../lib/contexts/SessionContext";
+import { usePalette } from "../lib/hooks/usePalette";
+
+// Puts the tabs under a screen that a link or a notification opens, so that Back leads to Home.
+export const unstable_settings = { anchor: "(tabs)" };
+
+function RootStack() {
+  const palette = usePalette();
+  const isMotionReduced = useReducedMotion();
+  const [hasCompletedOnboarding] = useLocalSetting("hasCompletedOnboarding");
+  // A mailed link can sign a user in on a first launch.
+  const isSignedIn = useAccountState() !== null;
+  const needsOnboarding = !hasCompletedOnboarding && !isSignedIn;
+  const modalOptions = {
+    presentation: "fullScreenModal",
+    animation: isMotionReduced ? "fade" : "slide_from_bottom",
+  };
+
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: palette.page },
+        animation: isMotionReduced ? "fade" : "default",
+      }}
+    >
+      <Stack.Protected guard={!needsOnboarding}>
+        <Stack.Screen name="(tabs)" />
+      </Stack.Protected>
+      <Stack.Protected guard={needsOnboarding}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Screen name="sign-in" options={modalOptions} />
+      <Stack.Screen name="stay" options={modalOptions} />
+      <Stack.Screen name="gallery/[id]" options={{ animation: "fade" }} />
+      <Stack.Screen name="videos/[id]" options={{ animation: "fade" }} />
+    </Stack>
+  );
+}
+
+export default function RootStackLayout() {
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+
+  return (
+    <GestureHandlerRootView>
+      <AppearanceProvider>
+        <KeyboardProvider>
+          <OverlayProvider>
+            <RootStack />
+            <FailedMutationPrompt />
+            <NotificationCoordinator />
+          </OverlayProvider>
+        </KeyboardProvider>
+      </AppearanceProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,9 @@
+import { useClientState } from "../contexts/ClientStateContext";
+import { useStoreState } from "./useStoreState";
+
+export function useIsOffline() {
+  return useStoreState(
+    useClientState().connectionStore,
+    (connection) => connection.isOffline,
+  );
+}
