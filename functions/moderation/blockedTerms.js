@@ -5,10 +5,13 @@ import {
   containsBlockedTerm,
 } from "../domain/blockedTerms.js";
 
+export function getBlockedTermsReference() {
+  return getFirestore().doc(BLOCKED_TERMS_PATH);
+}
+
 /** Throws `blocked-term` if `text` contains one. The error omits the term, because only editors may read the list. */
-export async function assertNoBlockedTerm(text) {
-  const snapshot = await getFirestore().doc(BLOCKED_TERMS_PATH).get();
-  if (containsBlockedTerm(text, snapshot.get("terms") ?? [])) {
+export function assertNoListedTerm(text, termsSnapshot) {
+  if (containsBlockedTerm(text, termsSnapshot.get("terms") ?? [])) {
     throw createPermissionError(
       "blocked-term",
       "The text contains a blocked term",
@@ -16,9 +19,13 @@ export async function assertNoBlockedTerm(text) {
   }
 }
 
+export async function assertNoBlockedTerm(text) {
+  assertNoListedTerm(text, await getBlockedTermsReference().get());
+}
+
 /** Atomically replaces the list with the result of `computeTerms(terms)`. */
 export function updateBlockedTerms(computeTerms) {
-  const reference = getFirestore().doc(BLOCKED_TERMS_PATH);
+  const reference = getBlockedTermsReference();
   return getFirestore().runTransaction(async (transaction) => {
     const snapshot = await transaction.get(reference);
     transaction.set(reference, {

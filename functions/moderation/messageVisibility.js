@@ -1,5 +1,9 @@
 // A hidden message keeps no text, because readers can read every field. Its reports hold the only copy.
 import { getFirestore } from "firebase-admin/firestore";
+import {
+  getConversationReference,
+  getMessageCollection,
+} from "../chat/chatDocuments.js";
 import { retryOnConflict } from "../common/conflicts.js";
 import { AUTO_HIDE_REPORT_COUNT } from "../domain/reports.js";
 import {
@@ -11,14 +15,8 @@ import {
 
 const HIDDEN_MESSAGE_FIELDS = { hidden: true, body: "" };
 
-function getConversationReference(conversationId) {
-  return getFirestore().collection("conversations").doc(conversationId);
-}
-
 export function getMessageReference({ conversationId, messageId }) {
-  return getConversationReference(conversationId)
-    .collection("messages")
-    .doc(messageId);
+  return getMessageCollection(conversationId).doc(messageId);
 }
 
 function getMessageWithOpenReports(target) {
