@@ -1,7 +1,7 @@
 import { buildMediaUrl } from "../../functions/domain/mediaKeys";
 import { UPLOAD_CONTENT_TYPE } from "../../functions/domain/photoLimits";
 import { createUploadUrl, deleteUpload } from "../api/uploads";
-import { createTransferError } from "../photos/photoErrors";
+import { createConnectionError } from "../api/errors";
 import { assertByteCount } from "../photos/uploadSize";
 
 // Android's uploader has no timeout. This one restarts on every progress event, so a slow link still finishes.
@@ -14,16 +14,21 @@ export function createObjectMediaStore({
   mediaBaseUrl,
   idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS,
 }) {
-  async function transferFile(localUri, uploadUrl, onBytesSent) {
+  async function transferFile(localUri, uploadUrl, { signal, onBytesSent }) {
     const abortController = new AbortController();
     let idleTimer;
 
+    function abortTransfer() {
+      abortController.abort();
+    }
+
     function restartIdleTimer() {
       clearTimeout(idleTimer);
-      idleTimer = setTimeout(() => abortController.abort(), idleTimeoutMs);
+      idleTimer = setTimeout(abortTransfer, idleTimeoutMs);
     }
 
     restartIdleTimer();
+    signal?.addEventListener("abort", abortTransfer);
     try {
       return await fileStore.uploadFile(localUri, uploadUrl, {
         headers: { "Content-Type": UPLOAD_CONTENT_TYPE },
@@ -34,7 +39,7 @@ export function createObjectMediaStore({
         },
       });
     } catch (error) {
-      throw createTransferError(
+      throw createConnectionError(
         "The transfer to the object store failed",
         error,
       );
@@ -44,17 +49,18 @@ export function createObjectMediaStore({
   }
 
   return {
-    /** `onProgress` receives the fraction sent, from 0 to 1. */
-    async upload(localUri, key, { onProgress } = {}) {
+    /** `onProgress` receives the fraction sent, from 0 to 1. Aborting `signal` stops a transfer in progress. */
+    async upload(localUri, key, { onProgress, signal } = {}) {
       const byteCount = await fileStore.getByteCount(localUri);
       assertByteCount(byteCount);
       const uploadUrl = await createUploadUrl(firebase, { key, byteCount });
-      const status = await transferFile(localUri, uploadUrl, (sentByteCount) =>
-        onProgress?.(sentByteCount / byteCount),
-      );
+      const status = await transferFile(localUri, uploadUrl, {
+        signal,
+        onBytesSent: (sentByteCount) => onProgress?.(sentByteCount / byteCount),
+      });
       // A 403 is retried too: the URL can expire while the app is suspended, and the retry gets a new one.
       if (status < 200 || status >= 300) {
-        throw createTransferError(
+        throw createConnectionError(
           `The object store answered the upload with HTTP status ${status}`,
         );
       }

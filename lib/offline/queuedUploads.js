@@ -1,7 +1,7 @@
 // Items of the uploads outbox. An item's id is its clientId, and its type is the name of the callable that ends it.
 import { buildUploadKey } from "../../functions/domain/mediaKeys";
 import { deleteAvatar, saveAvatar, submitPhoto } from "../api/uploads";
-import { createPhotoError } from "../photos/photoErrors";
+import { createRefusalError } from "../api/errors";
 
 export function getQueuedFileName(clientId) {
   return `${clientId}.jpg`;
@@ -10,7 +10,7 @@ export function getQueuedFileName(clientId) {
 export async function sendQueuedUpload(
   { firebase, fileStore, mediaStore },
   item,
-  { userId, onProgress },
+  { userId, onProgress, signal },
 ) {
   // It has no file, but shares this queue so that it cannot overtake an earlier saveAvatar.
   if (item.type === "deleteAvatar") {
@@ -19,16 +19,19 @@ export async function sendQueuedUpload(
 
   const fileName = getQueuedFileName(item.id);
   if (!fileStore.hasFile(fileName)) {
-    throw createPhotoError(
+    throw createRefusalError(
       "photo-file-missing",
       `The queued file ${fileName} does not exist`,
     );
   }
   const key = buildUploadKey(userId, item.id);
-  await mediaStore.upload(fileStore.getFileUri(fileName), key, { onProgress });
+  await mediaStore.upload(fileStore.getFileUri(fileName), key, {
+    onProgress,
+    signal,
+  });
 
-  const wasDiscardedDuringUpload = !fileStore.hasFile(fileName);
-  if (wasDiscardedDuringUpload) {
+  // The item was discarded, but its transfer completed regardless.
+  if (signal.aborted) {
     return mediaStore.remove(key);
   }
   return item.type === "saveAvatar"

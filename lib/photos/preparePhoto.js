@@ -8,7 +8,7 @@ import {
   MAX_ORIGINAL_PIXEL_COUNT,
   MAX_PHOTO_EDGE_PIXELS,
 } from "../../functions/domain/photoLimits";
-import { createPhotoError } from "./photoErrors";
+import { createRefusalError } from "../api/errors";
 import { assertByteCount } from "./uploadSize";
 
 const JPEG_QUALITY = 0.8;
@@ -19,19 +19,19 @@ async function assertSupportedOriginal(fileStore, { uri, width, height }) {
   const bytes = await fileStore.readBytes(uri);
   const format = detectImageFormat(bytes);
   if (format === null) {
-    throw createPhotoError(
+    throw createRefusalError(
       "unsupported-photo-format",
       "The picked file is neither JPEG nor HEIC",
     );
   }
   if (format === "jpeg" && isJpegTruncated(bytes)) {
-    throw createPhotoError(
+    throw createRefusalError(
       "unreadable-photo",
       "The picked file has no JPEG end marker",
     );
   }
   if (width * height > MAX_ORIGINAL_PIXEL_COUNT) {
-    throw createPhotoError(
+    throw createRefusalError(
       "too-many-pixels",
       `${width}x${height} exceeds ${MAX_ORIGINAL_PIXEL_COUNT} pixels`,
     );
@@ -47,10 +47,9 @@ async function encodeResizedJpeg(uri) {
   let image;
   try {
     image = await context.renderAsync().catch((error) => {
-      throw createPhotoError(
+      throw createRefusalError(
         "unreadable-photo",
-        "The picked file cannot be decoded",
-        error,
+        `The picked file cannot be decoded: ${error.message}`,
       );
     });
     return await image.saveAsync({

@@ -1,12 +1,12 @@
 import { MAX_UPLOAD_BYTE_COUNT } from "../../functions/domain/photoLimits";
-import { createPhotoError } from "./photoErrors";
+import { createRefusalError } from "../api/errors";
 
 export function assertByteCount(
   byteCount,
   maxByteCount = MAX_UPLOAD_BYTE_COUNT,
 ) {
   if (byteCount > maxByteCount) {
-    throw createPhotoError(
+    throw createRefusalError(
       "photo-too-large",
       `byteCount ${byteCount} exceeds ${maxByteCount}`,
     );

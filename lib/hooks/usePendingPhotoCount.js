@@ -1,0 +1,6 @@
+import { usePendingPhotos } from "./usePendingPhotos";
+
+/** Returns undefined until the count is known. */
+export function usePendingPhotoCount() {
+  return usePendingPhotos().data?.length;
+}
