@@ -1,0 +1,86 @@
+import { FieldValue, getFirestore } from "firebase-admin/firestore";
+import { copyProfileChange } from "../../functions/chat/copyProfileChange";
+import {
+  createTestAttendance,
+  createTestUserPair,
+  sendDirectMessage,
+} from "../support/chatData";
+import { readDocument, updateDocument } from "../support/database";
+import { createTestEvent } from "../support/testData";
+import { waitUntil } from "../support/waitUntil";
+
+let ana;
+let conversationPath;
+
+beforeEach(async () => {
+  const pair = await createTestUserPair();
+  ana = pair.ana;
+  conversationPath = `conversations/${pair.conversationId}`;
+  await sendDirectMessage(ana, pair.ben);
+});
+
+/** Updates Ana's profile and returns the trigger's event, so that a test can deliver it again. */
+async function updateProfile(fields) {
+  const reference = getFirestore().doc(`users/${ana.id}`);
+  const before = await reference.get();
+  await reference.update(fields);
+  return { data: { before, after: await reference.get() } };
+}
+
+async function readMemberProfile() {
+  const conversation = await readDocument(conversationPath);
+  return conversation.memberProfiles[ana.id];
+}
+
+function waitForMemberProfile(expectedFields) {
+  return waitUntil(async () =>
+    expect(await readMemberProfile()).toMatchObject(expectedFields),
+  );
+}
+
+test.each([
+  { displayName: "Anastasia" },
+  { avatarUrl: "https://media.example.com/ana.jpg" },
+  { role: "editor" },
+])("copies %j to the user's conversations", async (fields) => {
+  await updateProfile(fields);
+
+  await waitForMemberProfile(fields);
+});
+
+test("copies allowContact to the user's attendance", async () => {
+  const event = await createTestEvent();
+  await createTestAttendance(ana, event);
+
+  await updateProfile({ allowContact: false });
+
+  await waitUntil(async () =>
+    expect(
+      await readDocument(`attendance/${event.id}_${ana.id}`),
+    ).toMatchObject({ allowContact: false }),
+  );
+});
+
+test("keeps the current name when an older event is delivered late", async () => {
+  const olderEvent = await updateProfile({ displayName: "Older name" });
+  await updateProfile({ displayName: "Current name" });
+  await waitForMemberProfile({ displayName: "Current name" });
+
+  await copyProfileChange.run(olderEvent);
+
+  expect(await readMemberProfile()).toMatchObject({
+    displayName: "Current name",
+  });
+});
+
+test("does not write a deleted user's name back", async () => {
+  const renameEvent = await updateProfile({ displayName: "Anastasia" });
+  await getFirestore().doc(`users/${ana.id}`).delete();
+  await updateDocument(conversationPath, {
+    [`memberProfiles.${ana.id}`]: FieldValue.delete(),
+  });
+
+  await copyProfileChange.run(renameEvent);
+
+  expect(await readMemberProfile()).toBeUndefined();
+});
