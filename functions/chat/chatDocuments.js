@@ -1,9 +1,6 @@
 import { getFirestore } from "firebase-admin/firestore";
 import { createPermissionError } from "../common/errors.js";
-import {
-  getMemberIds,
-  isDirectConversationId,
-} from "../domain/conversationId.js";
+import { isDirectConversationMember } from "../domain/chat.js";
 
 export function getConversationReference(conversationId) {
   return getFirestore().collection("conversations").doc(conversationId);
@@ -20,10 +17,7 @@ export function buildMemberProfile({ displayName, avatarUrl = null, role }) {
 
 /** Decides from `conversationId` alone, so that a refusal does not show whether the conversation exists. */
 export function assertDirectConversationMember(conversationId, userId) {
-  if (
-    !isDirectConversationId(conversationId) ||
-    !getMemberIds(conversationId).includes(userId)
-  ) {
+  if (!isDirectConversationMember(conversationId, userId)) {
     throw createPermissionError(
       "membership-required",
       `userId ${userId} is not a member of direct conversationId ${conversationId}`,

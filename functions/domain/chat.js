@@ -1,3 +1,4 @@
+import { getMemberIds, isDirectConversationId } from "./conversationId.js";
 import { SECOND_MS } from "./durations.js";
 import { createTextSchema } from "./fieldSchemas.js";
 
@@ -19,6 +20,13 @@ export function buildMessagePreview(body) {
   return Array.from(body.replace(/\s+/g, " "))
     .slice(0, MAX_PREVIEW_CODE_POINT_COUNT)
     .join("");
+}
+
+export function isDirectConversationMember(conversationId, userId) {
+  return (
+    isDirectConversationId(conversationId) &&
+    getMemberIds(conversationId).includes(userId)
+  );
 }
 
 /** Returns whether `senderId` has reached the limit of messages to a `recipientId` who has never replied. */

@@ -3,7 +3,7 @@ import { ROOM_CONVERSATION_ID } from "../../functions/domain/conversationId";
 const REPORT_ACTION = {
   value: "report",
   label: "Report message",
-  detail: "Our team will review it",
+  detail: "Our staff will take a look",
   icon: "flag-outline",
 };
 export const BLOCK_ACTION = {
