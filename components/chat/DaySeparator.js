@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { isDeviceOnResortTime } from "../../functions/domain/resortTime";
 import { formatMessageDay } from "../../lib/chat/chatTimeLabels";
 import { SPACING } from "../../lib/designTokens";
 import { useCurrentTime } from "../../lib/hooks/useCurrentTime";
@@ -16,6 +17,7 @@ export default function DaySeparator({ calendarDate }) {
       style={styles.separator}
     >
       {formatMessageDay(calendarDate, nowMs)}
+      {!isDeviceOnResortTime(nowMs) && " · resort time"}
     </AppText>
   );
 }

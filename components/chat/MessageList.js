@@ -1,0 +1,90 @@
+import { FlatList, StyleSheet, View } from "react-native";
+import { buildMessageRows } from "../../lib/chat/messageRows";
+import { useSession } from "../../lib/contexts/SessionContext";
+import { SHADOWS, SPACING } from "../../lib/designTokens";
+import { useMessageActions } from "../../lib/hooks/useMessageActions";
+import {
+  AUTO_SCROLL_THRESHOLD,
+  useMessageListScroll,
+} from "../../lib/hooks/useMessageListScroll";
+import PillButton from "../PillButton";
+import MessageRow from "./MessageRow";
+
+const POSITION_ANCHOR = {
+  minIndexForVisible: 0,
+  autoscrollToTopThreshold: AUTO_SCROLL_THRESHOLD,
+};
+
+/** Shows the `history` of useMessageHistory. It is an inverted FlatList, because FlashList jumps when older rows load. */
+export default function MessageList({ history, lastSentClientId, onEdit }) {
+  const { messages, hasMore, isLoadingMore, loadMore } = history;
+  const { userId, isEditor } = useSession();
+  const { offerActions, runAction } = useMessageActions();
+  const { listRef, unseenCount, handleScroll, scrollToNewest } =
+    useMessageListScroll({ messages, userId, lastSentClientId });
+
+  return (
+    <View style={styles.container}>
+      <FlatList
+        inverted
+        ref={listRef}
+        testID="message-list"
+        data={buildMessageRows(messages)}
+        keyExtractor={(row) => row.message.id}
+        renderItem={({ item }) => (
+          <MessageRow
+            {...item}
+            userId={userId}
+            isEditor={isEditor}
+            onLongPress={offerActions}
+            onAction={runAction}
+            onEdit={onEdit}
+          />
+        )}
+        initialNumToRender={15}
+        maintainVisibleContentPosition={POSITION_ANCHOR}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        onScroll={handleScroll}
+        onEndReached={loadMore}
+        onEndReachedThreshold={0.5}
+        contentContainerStyle={styles.content}
+        ListFooterComponent={
+          hasMore && (
+            <PillButton
+              label="Earlier messages"
+              variant="text"
+              size="small"
+              isBusy={isLoadingMore}
+              onPress={loadMore}
+              style={styles.loadButton}
+            />
+          )
+        }
+      />
+      {unseenCount > 0 && (
+        <PillButton
+          label={
+            unseenCount === 1 ? "1 new message" : `${unseenCount} new messages`
+          }
+          icon="arrow-down"
+          size="small"
+          onPress={scrollToNewest}
+          style={styles.unseenButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingVertical: SPACING.sm },
+  loadButton: { alignSelf: "center", marginVertical: SPACING.sm },
+  unseenButton: {
+    position: "absolute",
+    alignSelf: "center",
+    bottom: SPACING.md,
+    boxShadow: SHADOWS.large,
+  },
+});

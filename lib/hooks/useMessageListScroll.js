@@ -1,0 +1,46 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { getNewestStoredTime } from "../chat/messageRows";
+
+/** Within this offset of the newest message, the list scrolls to each new one. */
+export const AUTO_SCROLL_THRESHOLD = 80;
+
+/** Tracks the inverted list of `messages`: `unseenCount` is how many have arrived since the user scrolled up. */
+export function useMessageListScroll({ messages, userId, lastSentClientId }) {
+  const listRef = useRef(null);
+  const isReducedMotion = useReducedMotion();
+  // null while the newest message is in view.
+  const [lastSeenAt, setLastSeenAt] = useState(null);
+
+  function handleScroll(event) {
+    const isScrolledUp =
+      event.nativeEvent.contentOffset.y > AUTO_SCROLL_THRESHOLD;
+    setLastSeenAt(
+      isScrolledUp ? (lastSeenAt ?? getNewestStoredTime(messages)) : null,
+    );
+  }
+
+  function scrollToNewest() {
+    listRef.current?.scrollToOffset({ offset: 0, animated: !isReducedMotion });
+  }
+
+  const handleSend = useEffectEvent(scrollToNewest);
+  useEffect(() => {
+    handleSend();
+  }, [lastSentClientId]);
+
+  const unseenMessages =
+    lastSeenAt === null
+      ? []
+      : messages.filter(
+          (message) =>
+            message.createdAt > lastSeenAt && message.senderId !== userId,
+        );
+
+  return {
+    listRef,
+    unseenCount: unseenMessages.length,
+    handleScroll,
+    scrollToNewest,
+  };
+}
