@@ -1,12 +1,7 @@
 import { router } from "expo-router";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { subscribeToApprovedPhotos } from "../../lib/api/photos";
-import { useServices } from "../../lib/contexts/ServicesContext";
 import { RADII, SPACING } from "../../lib/designTokens";
-import { useCachedSubscription } from "../../lib/hooks/useCachedSubscription";
-import { useVisiblePhotos } from "../../lib/hooks/useVisiblePhotos";
-import { buildPublicCacheKey } from "../../lib/offline/storageKeys";
-import { LATEST_PHOTO_COUNT } from "../../lib/photos/photoFeed";
+import { useLatestPhotoFeed } from "../../lib/hooks/usePhotoFeeds";
 import CompactRow from "../CompactRow";
 import SectionHeading from "../SectionHeading";
 import SkeletonBlock from "../SkeletonBlock";
@@ -19,17 +14,7 @@ function openGallery() {
 }
 
 export default function LatestPhotosSection() {
-  const { firebase } = useServices();
-  const { data, isLoading } = useCachedSubscription(
-    buildPublicCacheKey("latestPhotos"),
-    (observer) =>
-      subscribeToApprovedPhotos(
-        firebase,
-        { maxCount: LATEST_PHOTO_COUNT },
-        observer,
-      ),
-  );
-  const photos = useVisiblePhotos(data ?? []);
+  const { photos, isLoading } = useLatestPhotoFeed();
 
   return (
     <View>
@@ -57,7 +42,12 @@ export default function LatestPhotosSection() {
               <SkeletonBlock key={index} style={styles.tile} />
             ))}
           {photos.map((photo) => (
-            <PhotoTile key={photo.id} photo={photo} style={styles.tile} />
+            <PhotoTile
+              key={photo.id}
+              photo={photo}
+              feedName="latest"
+              style={styles.tile}
+            />
           ))}
         </ScrollView>
       )}

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "../../lib/contexts/ServicesContext";
@@ -12,10 +13,9 @@ import AppText from "../AppText";
 import PressableControl from "../PressableControl";
 import RemoteImage from "../RemoteImage";
 import StatusPill from "../StatusPill";
-import { router } from "expo-router";
 
-/** A square thumbnail that opens the viewer. With `feedName` "own", the viewer pages through the user's own photos. */
-function PhotoTile({ photo, feedName, style }) {
+/** A square thumbnail that opens the viewer on the feed named `feedName`. */
+function PhotoTile({ photo, feedName, limitCount, style }) {
   const styles = useThemedStyles(createStyles);
   const { thumbnailUri } = getPhotoUris(useServices(), photo);
   const status = describePhotoStatus(photo);
@@ -28,7 +28,7 @@ function PhotoTile({ photo, feedName, style }) {
       onPress={() =>
         router.navigate({
           pathname: "/gallery/[id]",
-          params: { id: photo.id, feedName },
+          params: { id: photo.id, feedName, limitCount },
         })
       }
       style={style}

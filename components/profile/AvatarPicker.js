@@ -46,6 +46,7 @@ function getAvatarUrl(profile, latestChange, fileStore) {
 
 /** The signed-in user's avatar, as a button that changes it. A queued change shows at once. */
 export default function AvatarPicker() {
+  const styles = useThemedStyles(createStyles);
   const { fileStore } = useServices();
   const { profile, isSuspended } = useSession();
   const selectOption = useOptionSheet();

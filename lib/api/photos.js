@@ -1,6 +1,7 @@
 import { collection, limit, orderBy, query, where } from "firebase/firestore";
 import { MAX_REVIEW_PHOTO_COUNT } from "../../functions/domain/photoLimits";
 import { callFunction } from "./callFunction";
+import { createRefusalError } from "./errors";
 import { subscribeToQuery } from "./subscriptions";
 
 function subscribeToPhotos(firebase, constraints, observer) {
@@ -42,7 +43,7 @@ export function subscribeToPendingPhotos(firebase, observer) {
   );
 }
 
-/** Gives `status` to any number of pending `photos`. Resolves with how many of them now have it. */
+/** Gives `status` to any number of pending `photos`. Rejects afterwards if the server skipped any of them. */
 export async function reviewPhotos(firebase, { photos, status }) {
   const reviews = photos.map(({ id, objectKey }) => ({
     photoId: id,
@@ -56,7 +57,12 @@ export async function reviewPhotos(firebase, { photos, status }) {
     });
     totalReviewedCount += reviewedCount;
   }
-  return totalReviewedCount;
+  if (totalReviewedCount < photos.length) {
+    throw createRefusalError(
+      "already-reviewed",
+      `${totalReviewedCount} of ${photos.length} photos were still pending`,
+    );
+  }
 }
 
 export function unpublishPhoto(firebase, { photoId }) {

@@ -2,6 +2,7 @@
 // further statuses "queued" and "failed".
 
 export const PHOTO_PAGE_SIZE = 24;
+export const LATEST_PHOTO_COUNT = 6;
 
 function convertUploadItem(
   { id, payload, createdAt, status, reason, progress },

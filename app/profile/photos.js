@@ -1,0 +1,14 @@
+import PhotoGridScreen from "../../components/gallery/PhotoGridScreen";
+import { useOwnPhotoFeed } from "../../lib/hooks/usePhotoFeeds";
+
+export default function OwnPhotosScreen() {
+  return (
+    <PhotoGridScreen
+      title="My photos"
+      subtitle="Open a photo to delete it"
+      emptyMessage="Photos that you add to the gallery appear here."
+      feed={useOwnPhotoFeed()}
+      feedName="own"
+    />
+  );
+}
