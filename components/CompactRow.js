@@ -9,11 +9,13 @@ import TitleBlock from "./TitleBlock";
 /**
  * A card with a thumbnail (or `leading`), a title, and `children` beneath the title.
  * `trailing` replaces the chevron and is outside the pressable area, so it can hold buttons.
+ * A screen reader says `valueText` (by default `subtitle`) after the title.
  */
 export default function CompactRow({
   title,
   subtitle,
   accessibilityLabel,
+  valueText,
   imageUrl,
   fallbackIcon,
   imageSize = 72,
@@ -47,7 +49,7 @@ export default function CompactRow({
       {onPress ? (
         <PressableControl
           label={accessibilityLabel ?? title}
-          accessibilityHint={subtitle}
+          aria-valuetext={valueText ?? subtitle}
           onPress={onPress}
           style={styles.content}
         >

@@ -6,13 +6,14 @@ import IconTile from "./IconTile";
 import PressableControl from "./PressableControl";
 import TitleBlock from "./TitleBlock";
 
-/** `trailing` replaces the chevron. */
+/** The `role` "link" marks a row that leaves the app. `trailing` replaces the icon at the end. */
 export default function MenuRow({
   icon,
   iconColor,
   title,
   subtitle,
   accessibilityLabel,
+  role = "button",
   trailing,
   isDestructive = false,
   style,
@@ -22,6 +23,7 @@ export default function MenuRow({
 
   return (
     <PressableControl
+      role={role}
       label={accessibilityLabel ?? title}
       accessibilityHint={subtitle}
       style={[styles.row, style]}
@@ -36,7 +38,11 @@ export default function MenuRow({
         color={isDestructive ? "error" : "text"}
       />
       {trailing ?? (
-        <AppIcon name="chevron-forward" size={16} color="secondaryText" />
+        <AppIcon
+          name={role === "link" ? "open-outline" : "chevron-forward"}
+          size={16}
+          color="secondaryText"
+        />
       )}
     </PressableControl>
   );

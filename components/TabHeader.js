@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../lib/designTokens";
+import EmergencyAssistanceButton from "./emergency/EmergencyAssistanceButton";
 import HeaderSurface from "./HeaderSurface";
 import TitleBlock from "./TitleBlock";
 
@@ -25,6 +26,7 @@ export default function TabHeader({
             {subtitleControl}
           </TitleBlock>
           {actions}
+          <EmergencyAssistanceButton />
         </View>
         {children}
       </View>

@@ -1,0 +1,52 @@
+import { router } from "expo-router";
+import { memo } from "react";
+import { getEventImageUrl } from "../../lib/guide/eventImage";
+import { useEventAttendance } from "../../lib/hooks/useAttendance";
+import { useGuideDocument } from "../../lib/hooks/useGuideCollection";
+import CompactRow from "../CompactRow";
+import MetadataLine from "../MetadataLine";
+import EventPills, { buildEventAnnouncement } from "./EventPills";
+
+/** `phase` comes from getEventPhase. `overlappingTitle` names another attended event at the same time. */
+function EventRow({ event, phase, timeText, overlappingTitle, style }) {
+  const venue = useGuideDocument("venues", event.venueId);
+  const { isAttending, attendeeCount } = useEventAttendance(event);
+  const pillProps = { phase, isAttending, attendeeCount };
+  const overlapText = overlappingTitle && `Overlaps with ${overlappingTitle}`;
+
+  return (
+    <CompactRow
+      title={event.title}
+      valueText={buildEventAnnouncement(
+        [timeText, venue?.name, overlapText],
+        pillProps,
+      )}
+      imageUrl={getEventImageUrl(event, venue)}
+      fallbackIcon="calendar-outline"
+      imageSize={88}
+      onPress={() => router.push(`/events/${event.id}`)}
+      style={style}
+    >
+      <MetadataLine
+        icon="time-outline"
+        text={timeText}
+        color="accent"
+        variant="detailBold"
+        numberOfLines={2}
+      />
+      {venue && <MetadataLine icon="location-outline" text={venue.name} />}
+      {overlapText && (
+        <MetadataLine
+          icon="warning"
+          text={overlapText}
+          color="warning"
+          variant="detailMedium"
+          numberOfLines={2}
+        />
+      )}
+      <EventPills {...pillProps} />
+    </CompactRow>
+  );
+}
+
+export default memo(EventRow);

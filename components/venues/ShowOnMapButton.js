@@ -1,0 +1,13 @@
+import { router } from "expo-router";
+import PillButton from "../PillButton";
+
+export default function ShowOnMapButton({ venueId, ...buttonProps }) {
+  return (
+    <PillButton
+      label="Show on map"
+      icon="map-outline"
+      onPress={() => router.push({ pathname: "/map", params: { venueId } })}
+      {...buttonProps}
+    />
+  );
+}
