@@ -2,6 +2,7 @@ import { useScrollToTop } from "expo-router";
 import { useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import ResortTimeNote from "../../components/events/ResortTimeNote";
+import LatestPhotosSection from "../../components/gallery/LatestPhotosSection";
 import StayDatesButton from "../../components/guide/StayDatesButton";
 import StayOverNotice from "../../components/guide/StayOverNotice";
 import FeaturedVenuesSection from "../../components/home/FeaturedVenuesSection";
@@ -69,6 +70,7 @@ export default function HomeTabScreen() {
           isWithinStay={activeStay !== null}
         />
         <FeaturedVenuesSection />
+        <LatestPhotosSection />
         <ShortcutGrid />
       </ScrollView>
     </ScreenContainer>

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import AppText from "../../components/AppText";
+import AttendeeSection from "../../components/attendees/AttendeeSection";
 import AttendanceBar from "../../components/events/AttendanceBar";
 import CancellationBanner from "../../components/events/CancellationBanner";
 import EventBookingCard from "../../components/events/EventBookingCard";
@@ -78,6 +79,7 @@ export default function EventDetailScreen() {
       <DescriptionSection description={event.description} />
       <EventBookingCard event={event} isAttendable={isAttendable} />
       {venue && <EventVenueSection venue={venue} />}
+      <AttendeeSection event={event} />
     </DetailLayout>
   );
 }
