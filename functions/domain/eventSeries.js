@@ -17,7 +17,7 @@ import {
   getResortEpochMs,
 } from "./resortTime.js";
 
-export const MAX_SERIES_DAY_COUNT = 366;
+const MAX_SERIES_DAY_COUNT = 366;
 
 /** Returns the date of the first `endTime` after the start, plus `extraDayCount` days. */
 export function getEndDate({ date, startTime, endTime, extraDayCount = 0 }) {
@@ -84,6 +84,9 @@ export function getScheduleChange(interval, nextInterval) {
 
 /** Returns the interval of `event` after a change that getScheduleChange found in another event. */
 export function rescheduleEvent(event, { dayOffset, changedTimes }) {
+  if (dayOffset === 0 && Object.keys(changedTimes).length === 0) {
+    return { startsAt: event.startsAt, endsAt: event.endsAt };
+  }
   const schedule = getEventSchedule(event);
   return getEventInterval({
     ...schedule,
@@ -100,22 +103,18 @@ export const eventDateSchema = v.pipe(
   ),
 );
 
-export const seriesScheduleEntries = {
-  firstDate: eventDateSchema,
-  lastDate: eventDateSchema,
-  isoWeekdays: v.pipe(
-    v.array(v.picklist([1, 2, 3, 4, 5, 6, 7])),
-    v.nonEmpty("Pick at least one day."),
-    v.maxLength(7),
-  ),
-  startTime: timeOfDaySchema,
-  endTime: timeOfDaySchema,
-};
-
 // abortPipeEarly stops at the first failed check, so that an unbounded range is never expanded.
-export const seriesScheduleSchema = v.config(
+export const seriesDatesSchema = v.config(
   v.pipe(
-    v.object(seriesScheduleEntries),
+    v.object({
+      firstDate: eventDateSchema,
+      lastDate: eventDateSchema,
+      isoWeekdays: v.pipe(
+        v.array(v.picklist([1, 2, 3, 4, 5, 6, 7])),
+        v.nonEmpty("Pick at least one day."),
+        v.maxLength(7),
+      ),
+    }),
     v.forward(
       v.check(
         ({ firstDate, lastDate }) => lastDate >= firstDate,
@@ -141,3 +140,8 @@ export const seriesScheduleSchema = v.config(
   ),
   { abortPipeEarly: true },
 );
+
+export const seriesScheduleSchema = v.intersect([
+  seriesDatesSchema,
+  v.object({ startTime: timeOfDaySchema, endTime: timeOfDaySchema }),
+]);

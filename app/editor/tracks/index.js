@@ -1,0 +1,32 @@
+import { useRouter } from "expo-router";
+import CompactRow from "../../../components/CompactRow";
+import OrderedListScreen from "../../../components/editor/OrderedListScreen";
+
+const EMPTY_NOTICE = {
+  icon: "musical-notes",
+  title: "No tracks",
+  message: "Tap New to start the season's playlist.",
+};
+
+export default function EditorTrackListScreen() {
+  const router = useRouter();
+
+  return (
+    <OrderedListScreen
+      collectionName="tracks"
+      title="Music"
+      noun="track"
+      renderItem={({ item: track }) => (
+        <CompactRow
+          title={track.title}
+          subtitle={track.artist}
+          imageUrl={track.artworkUrl}
+          fallbackIcon="musical-notes"
+          onPress={() => router.push(`/editor/tracks/${track.id}`)}
+        />
+      )}
+      emptyNotice={EMPTY_NOTICE}
+      onCreate={() => router.push("/editor/tracks/new")}
+    />
+  );
+}

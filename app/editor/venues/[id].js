@@ -1,0 +1,97 @@
+import ChoiceField from "../../../components/ChoiceField";
+import ControlledField from "../../../components/ControlledField";
+import ContentFormLoader from "../../../components/editor/ContentFormLoader";
+import CoordinatesField from "../../../components/editor/CoordinatesField";
+import EditorFormScreen from "../../../components/editor/EditorFormScreen";
+import PhoneField from "../../../components/editor/PhoneField";
+import VenueImagesField from "../../../components/editor/VenueImagesField";
+import SwitchRow from "../../../components/SwitchRow";
+import TextField from "../../../components/TextField";
+import { MAX_LENGTH } from "../../../functions/domain/contentSchemas";
+import { formatCoordinates } from "../../../functions/domain/coordinates";
+import { createVenueFormSchema } from "../../../lib/editor/formSchemas";
+import { useEditorForm } from "../../../lib/hooks/useEditorForm";
+import { useVenueEditing } from "../../../lib/hooks/useVenueEditing";
+import { VENUE_CATEGORY_OPTIONS } from "../../../lib/venueCategories";
+
+function VenueForm({ id, document: venue, isNew }) {
+  const { saveVenue, deleteVenue } = useVenueEditing();
+  const form = useEditorForm(createVenueFormSchema, {
+    name: venue?.name ?? "",
+    category: venue?.category ?? null,
+    coordinatesText: venue ? formatCoordinates(venue) : "",
+    description: venue?.description ?? "",
+    hours: venue?.hours ?? "",
+    phone: venue?.phone ?? "",
+    imageUrls: venue?.imageUrls ?? [],
+    featured: venue?.featured ?? false,
+  });
+  const { control } = form;
+
+  return (
+    <EditorFormScreen
+      noun="place"
+      isNew={isNew}
+      form={form}
+      onSave={(fields) => saveVenue(id, fields)}
+      onDelete={() => deleteVenue(venue)}
+    >
+      <ControlledField
+        control={control}
+        name="name"
+        component={TextField}
+        label="Name"
+        autoCapitalize="words"
+        characterLimit={MAX_LENGTH.title}
+      />
+      <ControlledField
+        control={control}
+        name="category"
+        component={ChoiceField}
+        label="Category"
+        options={VENUE_CATEGORY_OPTIONS}
+      />
+      <ControlledField
+        control={control}
+        name="coordinatesText"
+        component={CoordinatesField}
+        label="Coordinates"
+      />
+      <ControlledField
+        control={control}
+        name="description"
+        component={TextField}
+        label="Description (optional)"
+        multiline
+        characterLimit={MAX_LENGTH.description}
+      />
+      <ControlledField
+        control={control}
+        name="hours"
+        component={TextField}
+        label="Opening hours (optional)"
+        placeholder="Every day, 20:00 to 04:00"
+        multiline
+        characterLimit={MAX_LENGTH.hours}
+      />
+      <ControlledField
+        control={control}
+        name="phone"
+        component={PhoneField}
+        label="Phone (optional)"
+      />
+      <VenueImagesField form={form} />
+      <ControlledField
+        control={control}
+        name="featured"
+        component={SwitchRow}
+        label="Featured"
+        hint="Listed first in Places, and shown on Home."
+      />
+    </EditorFormScreen>
+  );
+}
+
+export default function VenueFormScreen() {
+  return <ContentFormLoader collectionName="venues" component={VenueForm} />;
+}

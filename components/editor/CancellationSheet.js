@@ -1,0 +1,58 @@
+import { useFormState } from "react-hook-form";
+import { MAX_LENGTH } from "../../functions/domain/contentSchemas";
+import { createCancellationFormSchema } from "../../lib/editor/formSchemas";
+import { useEditorForm } from "../../lib/hooks/useEditorForm";
+import { useEventEditing } from "../../lib/hooks/useEventEditing";
+import { formatResortDateTime } from "../../lib/timeLabels";
+import BottomSheet from "../BottomSheet";
+import ControlledField from "../ControlledField";
+import PillButton from "../PillButton";
+import TextField from "../TextField";
+
+export default function CancellationSheet({ event, onDismiss }) {
+  const { changeEventStatus } = useEventEditing();
+  const { control, handleSubmit } = useEditorForm(
+    createCancellationFormSchema,
+    { cancellationReason: "" },
+  );
+  const { isSubmitting } = useFormState({ control });
+
+  const submitForm = handleSubmit(async ({ cancellationReason }) => {
+    if (
+      await changeEventStatus(event, {
+        status: "cancelled",
+        cancellationReason,
+      })
+    ) {
+      onDismiss();
+    }
+  });
+
+  return (
+    <BottomSheet
+      title={`Cancel ${event.title}?`}
+      message={formatResortDateTime(event.startsAt)}
+      dismissLabel="Keep it"
+      onDismiss={onDismiss}
+      footer={
+        <PillButton
+          label="Cancel event"
+          variant="danger"
+          size="large"
+          isBusy={isSubmitting}
+          onPress={() => submitForm()}
+        />
+      }
+    >
+      <ControlledField
+        control={control}
+        name="cancellationReason"
+        component={TextField}
+        label="Reason (optional)"
+        placeholder="High winds"
+        hint="Shown on the event, and sent to everyone who is going."
+        characterLimit={MAX_LENGTH.cancellationReason}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,84 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { useFormState } from "react-hook-form";
+import { ImageUploadContext } from "../../lib/contexts/ImageUploadContext";
+import { useToastMessage } from "../../lib/contexts/OverlayContext";
+import { useBackNavigation } from "../../lib/hooks/useBackNavigation";
+import { useContentImageUpload } from "../../lib/hooks/useContentImageUpload";
+import { useUnsavedChangesGuard } from "../../lib/hooks/useUnsavedChangesGuard";
+import FormScrollView from "../FormScrollView";
+import RoundIconButton from "../RoundIconButton";
+import ScreenContainer from "../ScreenContainer";
+import ScreenHeader from "../ScreenHeader";
+import ConnectionNotice from "./ConnectionNotice";
+import SaveBar from "./SaveBar";
+
+/** The frame of an editor form for one `noun`. It closes when `onSave(fields)` or `onDelete()` resolves with true. */
+export default function EditorFormScreen({
+  noun,
+  subtitle,
+  isNew,
+  form,
+  onSave,
+  onDelete,
+  children,
+}) {
+  const showToast = useToastMessage();
+  const navigateBack = useBackNavigation();
+  const imageUpload = useContentImageUpload();
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const [isComplete, setIsComplete] = useState(false);
+  useUnsavedChangesGuard(isDirty && !isComplete);
+
+  // An effect navigates, so that a response which arrives after the editor has left closes no other screen.
+  const closeScreen = useEffectEvent(navigateBack);
+  useEffect(() => {
+    if (isComplete) {
+      closeScreen();
+    }
+  }, [isComplete]);
+
+  const submitForm = form.handleSubmit(
+    async (fields) => setIsComplete(await onSave(fields)),
+    () =>
+      showToast({
+        kind: "warning",
+        title: "Not saved yet",
+        message: "Check the fields marked in red.",
+      }),
+  );
+
+  const deleteButton = !isNew && (
+    <RoundIconButton
+      icon="trash-outline"
+      label={`Delete ${noun}`}
+      isDisabled={isSubmitting}
+      onPress={async () => setIsComplete(await onDelete())}
+    />
+  );
+
+  return (
+    <ScreenContainer
+      header={
+        <ScreenHeader
+          title={`${isNew ? "New" : "Edit"} ${noun}`}
+          subtitle={subtitle}
+          actions={deleteButton}
+        >
+          <ConnectionNotice />
+        </ScreenHeader>
+      }
+      footer={
+        <SaveBar
+          isDisabled={imageUpload.isUploading}
+          isSaving={isSubmitting}
+          onSave={() => submitForm()}
+          onCancel={navigateBack}
+        />
+      }
+    >
+      <FormScrollView>
+        <ImageUploadContext value={imageUpload}>{children}</ImageUploadContext>
+      </FormScrollView>
+    </ScreenContainer>
+  );
+}

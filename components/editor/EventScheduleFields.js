@@ -1,0 +1,68 @@
+import { useFormState, useWatch } from "react-hook-form";
+import { getEndDate } from "../../functions/domain/eventSeries";
+import ControlledField from "../ControlledField";
+import DateField from "../DateField";
+import TimeField from "../TimeField";
+import AfterMidnightNotice from "./AfterMidnightNotice";
+import FieldPair from "./FieldPair";
+
+// The schema reports an invalid interval at `endsAt`, which all four fields determine.
+const INTERVAL_RULES = { deps: ["endsAt"] };
+
+export default function EventScheduleFields({ form: { control, setValue } }) {
+  const [date, startTime, endDate, endTime] = useWatch({
+    control,
+    name: ["date", "startTime", "endDate", "endTime"],
+  });
+  const { errors } = useFormState({ control });
+  const impliedEndDate =
+    date && startTime && endTime
+      ? getEndDate({ date, startTime, endTime })
+      : date;
+  const dateRules = {
+    ...INTERVAL_RULES,
+    onChange: () => setValue("endDate", null),
+  };
+
+  return (
+    <>
+      <FieldPair>
+        <ControlledField
+          control={control}
+          name="date"
+          rules={dateRules}
+          component={DateField}
+          label="Start date"
+        />
+        <ControlledField
+          control={control}
+          name="startTime"
+          rules={INTERVAL_RULES}
+          component={TimeField}
+          label="Start time"
+        />
+      </FieldPair>
+      <FieldPair>
+        <ControlledField
+          control={control}
+          name="endDate"
+          rules={INTERVAL_RULES}
+          component={DateField}
+          label="End date"
+          value={endDate ?? impliedEndDate}
+          minimumDate={date}
+          errorMessage={(errors.endDate ?? errors.endsAt)?.message}
+        />
+        <ControlledField
+          control={control}
+          name="endTime"
+          rules={INTERVAL_RULES}
+          component={TimeField}
+          label="End time"
+          initialTime="02:00"
+        />
+      </FieldPair>
+      <AfterMidnightNotice date={date} startTime={startTime} />
+    </>
+  );
+}

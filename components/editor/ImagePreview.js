@@ -1,0 +1,20 @@
+import * as v from "valibot";
+import { createUrlSchema } from "../../functions/domain/contentSchemas";
+import { getAppSetting } from "../../lib/appSettings";
+import RemoteImage from "../RemoteImage";
+
+/** A RemoteImage for text that is still being typed. It requests only an address that the form would accept. */
+export default function ImagePreview({ urlText, ...imageProps }) {
+  const { success, output } = v.safeParse(
+    createUrlSchema(getAppSetting("mediaBaseUrl")),
+    urlText,
+  );
+
+  return (
+    <RemoteImage
+      uri={success ? output : null}
+      label="Image preview"
+      {...imageProps}
+    />
+  );
+}

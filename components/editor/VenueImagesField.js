@@ -1,0 +1,78 @@
+import { useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { MAX_VENUE_IMAGE_COUNT } from "../../functions/domain/contentSchemas";
+import { RADII, SPACING } from "../../lib/designTokens";
+import FieldFrame from "../FieldFrame";
+import PillButton from "../PillButton";
+import RoundIconButton from "../RoundIconButton";
+import ImagePreview from "./ImagePreview";
+import LibraryImageButton from "./LibraryImageButton";
+import UrlField from "./UrlField";
+
+export default function VenueImagesField({ form: { control, getValues } }) {
+  const { field, fieldState } = useController({ control, name: "imageUrls" });
+  const { value: imageUrls, onChange, onBlur } = field;
+
+  function appendUrl(url) {
+    // An upload takes seconds, in which the editor can change the other addresses.
+    onChange([...getValues("imageUrls"), url]);
+  }
+
+  function replaceUrl(replacedIndex, nextUrl) {
+    onChange(
+      imageUrls.map((url, index) => (index === replacedIndex ? nextUrl : url)),
+    );
+  }
+
+  function removeUrl(removedIndex) {
+    onChange(imageUrls.filter((_, index) => index !== removedIndex));
+  }
+
+  return (
+    <FieldFrame
+      label="Photos (optional)"
+      hint="The first one is shown in lists."
+      errorMessage={fieldState.error?.message}
+      counterText={`${imageUrls.length}/${MAX_VENUE_IMAGE_COUNT}`}
+    >
+      {imageUrls.map((url, index) => (
+        <View key={index} style={styles.row}>
+          <ImagePreview urlText={url} style={styles.thumbnail} />
+          <UrlField
+            accessibilityLabel={`Address of photo ${index + 1}`}
+            icon={null}
+            value={url}
+            onValueChange={(nextUrl) => replaceUrl(index, nextUrl)}
+            onBlur={onBlur}
+            errorMessage={fieldState.error?.[index]?.message}
+            style={styles.address}
+          />
+          <RoundIconButton
+            icon="close"
+            label={`Remove photo ${index + 1}`}
+            onPress={() => removeUrl(index)}
+            style={styles.removeButton}
+          />
+        </View>
+      ))}
+      {imageUrls.length < MAX_VENUE_IMAGE_COUNT && (
+        <>
+          <LibraryImageButton onUpload={appendUrl} />
+          <PillButton
+            label="Add by address"
+            icon="link"
+            variant="text"
+            onPress={() => appendUrl("")}
+          />
+        </>
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: SPACING.sm },
+  thumbnail: { width: 52, height: 52, borderRadius: RADII.control },
+  address: { flex: 1 },
+  removeButton: { marginTop: SPACING.xs },
+});

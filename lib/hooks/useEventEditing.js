@@ -1,0 +1,78 @@
+import { setEventStatus, updateEventSeries } from "../api/content";
+import { useServices } from "../contexts/ServicesContext";
+import { formatCount } from "../countLabels";
+import { useContentActions } from "./useContentActions";
+import { useSeriesScope } from "./useSeriesScope";
+import { useServerAction } from "./useServerAction";
+
+/** The editor's actions on a stored event. Each asks how much of a series it covers, and resolves with its success. */
+export function useEventEditing() {
+  const { firebase } = useServices();
+  const { runAction } = useServerAction();
+  const { saveDocument, confirmAndDelete } = useContentActions("events");
+  const selectSeriesScope = useSeriesScope();
+
+  async function updateEvent(event, fields) {
+    const scope = await selectSeriesScope(event, "Save your changes to");
+    if (!scope) {
+      return false;
+    }
+    if (!scope.includesFollowing) {
+      return saveDocument(event.id, fields);
+    }
+    return runAction(
+      () => updateEventSeries(firebase, { eventId: event.id, fields }),
+      {
+        successTitle: `${formatCount(scope.eventCount, "event")} saved`,
+        failureTitle: "Not saved",
+      },
+    );
+  }
+
+  async function changeEventStatus(event, { status, cancellationReason }) {
+    const isCancellation = status === "cancelled";
+    const scope = await selectSeriesScope(
+      event,
+      isCancellation
+        ? "Which events are cancelled?"
+        : "Which events are back on?",
+    );
+    if (!scope) {
+      return false;
+    }
+    const { includesFollowing, eventCount } = scope;
+    return runAction(
+      () =>
+        setEventStatus(firebase, {
+          eventId: event.id,
+          status,
+          cancellationReason,
+          includesFollowing,
+        }),
+      {
+        successTitle: `${formatCount(eventCount, "event")} ${isCancellation ? "cancelled" : "back on"}`,
+        failureTitle: isCancellation ? "Not cancelled" : "Still cancelled",
+      },
+    );
+  }
+
+  async function deleteEvent(event) {
+    const scope = await selectSeriesScope(
+      event,
+      "Which events do you want to delete?",
+    );
+    if (!scope) {
+      return false;
+    }
+    return confirmAndDelete(event.id, {
+      name: scope.includesFollowing
+        ? formatCount(scope.eventCount, "event")
+        : event.title,
+      message:
+        "Anyone who is going is told that it's cancelled. This can't be undone.",
+      includesFollowing: scope.includesFollowing,
+    });
+  }
+
+  return { updateEvent, changeEventStatus, deleteEvent };
+}
