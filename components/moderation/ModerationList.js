@@ -13,6 +13,7 @@ export default function ModerationList({
   emptyNotice,
   keyExtractor,
   renderItem,
+  onEndReached,
 }) {
   const { data, isOffline, syncedAt } = source;
 
@@ -40,6 +41,7 @@ export default function ModerationList({
         data={data}
         keyExtractor={keyExtractor}
         renderItem={renderItem}
+        onEndReached={onEndReached}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<EmptyListNotice size="large" {...emptyNotice} />}

@@ -21,7 +21,7 @@ export async function linkSuspension(email, { userId, displayName }) {
   await getSuspensionReference(email).update({ userId, displayName });
 }
 
-/** Removes the identity of a deleted account from its suspension, which stays active. */
+/** Removes the identity of a deleted account from its suspension, which stays active. Returns the count updated. */
 export async function anonymizeSuspension(userId) {
   const snapshot = await getFirestore()
     .collection("suspensions")
@@ -36,4 +36,5 @@ export async function anonymizeSuspension(userId) {
       ),
     ),
   );
+  return snapshot.size;
 }

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useServices } from "../contexts/ServicesContext";
 import { buildReminderRecords } from "../notifications/reminderRecords";
 import { syncReminders } from "../notifications/reminderSync";
-import { useAttendedEventIds } from "./useAttendance";
+import { useAttendedEventIds, useIsAttendanceLoaded } from "./useAttendance";
 import { useForegroundEffect } from "./useForegroundEffect";
 import { useGuideCollection } from "./useGuideCollection";
 
@@ -10,6 +10,7 @@ import { useGuideCollection } from "./useGuideCollection";
 export function useEventReminders({ hasPermission }) {
   const { reminderScheduler } = useServices();
   const attendedEventIds = useAttendedEventIds();
+  const isAttendanceLoaded = useIsAttendanceLoaded();
   const events = useGuideCollection("events");
   const venues = useGuideCollection("venues");
   const records = buildReminderRecords({
@@ -17,8 +18,10 @@ export function useEventReminders({ hasPermission }) {
     eventsById: events.documentsById,
     venuesById: venues.documentsById,
   });
-  // Until the events are known, an attended event that is missing from them is not a deleted one.
-  const canSync = attendedEventIds.size === 0 || events.syncedAt !== null;
+  // After the cache is lost, missing attendance or events must not cancel the scheduled reminders.
+  const canSync =
+    isAttendanceLoaded &&
+    (attendedEventIds.size === 0 || events.syncedAt !== null);
 
   function syncRecords() {
     if (canSync) {
