@@ -1,7 +1,7 @@
 // Rewrites the icons in assets/ and every file in dev/media. Requires ffmpeg.
 import { mkdirSync, rmSync } from "node:fs";
 import path from "node:path";
-import { REPOSITORY_ROOT } from "../repositoryRoot.js";
+import { REPOSITORY_ROOT } from "../repositoryRoot.cjs";
 import { AVATAR_IMAGE_NAMES, PHOTOS } from "../seed/content/community.js";
 import { DAYTIME_SERIES } from "../seed/content/daytimeSeries.js";
 import { DAYTIME_VENUES } from "../seed/content/daytimeVenues.js";

@@ -48,7 +48,7 @@ export const NIGHTLIFE_SERIES = [
   },
   {
     title: "Silent Disco Under the Stars",
-    venueKey: "ampitheatro",
+    venueKey: "amphitheatro",
     description:
       "Three channels: red for pop, blue for house and green for indie. Take your headphones off once, just to hear 600 people singing three different songs.",
     isoWeekdays: [1],

@@ -49,8 +49,8 @@ export const NIGHTLIFE_VENUES = [
     imageNames: ["lasers-emerald", "dj-cobalt"],
   },
   {
-    key: "ampitheatro",
-    name: "Ampitheatro",
+    key: "amphitheatro",
+    name: "Amphitheatro",
     category: "club",
     description:
       "Stone steps curve around a dance floor under the stars, five minutes' walk inland. The neighbours like their sleep, so everyone gets headphones and three DJs compete for them.",
@@ -157,6 +157,18 @@ export const NIGHTLIFE_VENUES = [
     phone: "+30 555 010 0113",
     hours: "Every day 16:00–02:00",
     imageNames: ["retro-violet", "cocktails-cobalt"],
+  },
+  {
+    key: "ouzeri",
+    name: "Ouzeri Fengari",
+    category: "bar",
+    description:
+      "Six tables on a jetty, where the fishermen drank before the strip was built. Each small carafe comes with a different plate of food, and Manolis will show you how much water to add.",
+    lat: 39.3822,
+    lon: 20.1161,
+    phone: "+30 555 010 0126",
+    hours: "Tue–Sun 18:00–01:00",
+    imageNames: ["terrace-night", "bouzouki-amber"],
   },
   {
     key: "thirsty-goat",
