@@ -1,0 +1,42 @@
+import { createContext, use, useEffect, useState } from "react";
+import { useGuideCollection } from "../hooks/useGuideCollection";
+import { useStoreState } from "../hooks/useStoreState";
+import { createMusicPlayer } from "../playback/musicPlayer";
+import { STREAM_ERROR_TITLE } from "../playback/playbackLabels";
+import { sortByPosition } from "../playback/playlistOrder";
+import { useToastMessage } from "./OverlayContext";
+
+const PlaybackContext = createContext(null);
+
+export function PlaybackProvider({ children }) {
+  const showToast = useToastMessage();
+  const { documents: tracks } = useGuideCollection("tracks");
+  const [musicPlayer] = useState(() =>
+    createMusicPlayer({
+      onTrackError: (track) =>
+        showToast({
+          kind: "error",
+          title: STREAM_ERROR_TITLE,
+          message: track.title,
+        }),
+    }),
+  );
+
+  useEffect(() => {
+    musicPlayer.setTracks(sortByPosition(tracks));
+  }, [musicPlayer, tracks]);
+
+  useEffect(() => musicPlayer.stopPlayback, [musicPlayer]);
+
+  return <PlaybackContext value={musicPlayer}>{children}</PlaybackContext>;
+}
+
+/** Returns the playback commands. The value never changes, so it causes no render. */
+export function useMusicPlayer() {
+  return use(PlaybackContext);
+}
+
+/** Returns one field of the player's state, and re-renders only when that field changes. */
+export function usePlaybackField(fieldName) {
+  return useStoreState(useMusicPlayer().store, (state) => state[fieldName]);
+}

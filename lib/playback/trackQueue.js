@@ -1,0 +1,149 @@
+import { createAudioPlaylist } from "expo-audio";
+import { Platform } from "react-native";
+import { reportError } from "../reportError";
+import { activateAudioSession, updateLockScreenTrack } from "./audioSession";
+import { createPlayStateMonitor } from "./playStateMonitor";
+import { listDocumentsAfter } from "./playlistOrder";
+
+function buildAudioSource(track) {
+  return { uri: track.audioUrl };
+}
+
+/**
+ * Wraps one native playlist of `tracks`, paused at `startIndex`. `onChange` receives the changed state fields.
+ * `onSkippedError(track)` reports a failed track that the playlist has already left, and `onFatalError(track)`
+ * one from which it cannot continue.
+ */
+export function createTrackQueue({
+  tracks,
+  startIndex,
+  onChange,
+  onSkippedError,
+  onFatalError,
+  onFinish,
+}) {
+  const playlist = createAudioPlaylist({
+    sources: tracks.map(buildAudioSource),
+  });
+  let queuedTracks = tracks;
+  let currentIndex = startIndex;
+  let hasReachedStartIndex = false;
+  let hasTrackLoaded = false;
+  let positionSec = 0;
+
+  const playStateMonitor = createPlayStateMonitor(playlist, {
+    onChange,
+    onTimeout: () => onFatalError(queuedTracks[currentIndex]),
+  });
+
+  function activateSession() {
+    activateAudioSession(playlist, queuedTracks[currentIndex]);
+  }
+
+  function publishTrackStart() {
+    const track = queuedTracks[currentIndex];
+    onChange({ track, elapsedSec: 0, durationSec: track.durationSec });
+  }
+
+  function handleIndexChange(nextIndex) {
+    // AVQueuePlayer removes a failed item with no error event.
+    if (Platform.OS === "ios" && !hasTrackLoaded && nextIndex > currentIndex) {
+      onSkippedError(queuedTracks[currentIndex]);
+    }
+    currentIndex = nextIndex;
+    hasTrackLoaded = false;
+    playStateMonitor.cancelTimeout();
+    updateLockScreenTrack(playlist, queuedTracks[currentIndex]);
+    publishTrackStart();
+  }
+
+  function handleProgress(status) {
+    hasTrackLoaded ||= status.isLoaded;
+    playStateMonitor.applyStatus(status, {
+      hasPositionAdvanced: status.currentTime > positionSec,
+    });
+    // iOS reports NaN when the queue has no current item.
+    positionSec = Math.max(status.currentTime || 0, 0);
+    onChange({
+      elapsedSec: Math.floor(positionSec),
+      durationSec:
+        Math.round(status.duration) || queuedTracks[currentIndex].durationSec,
+    });
+  }
+
+  function handleStatus(status) {
+    // A playlist starts at index 0, and events from before skipTo() can still arrive.
+    hasReachedStartIndex ||= status.currentIndex === startIndex;
+    if (!hasReachedStartIndex) {
+      return;
+    }
+    if (status.currentIndex !== currentIndex) {
+      handleIndexChange(status.currentIndex);
+    }
+    if (status.error) {
+      onFatalError(queuedTracks[currentIndex]);
+    } else if (status.didJustFinish) {
+      onFinish();
+    } else {
+      handleProgress(status);
+    }
+  }
+
+  /** Replaces only the items after the current one, because iOS restarts the track for any other change. */
+  function updateTracks(latestTracks) {
+    const retainedTracks = queuedTracks
+      .slice(0, playlist.currentIndex + 1)
+      .map((track) => latestTracks.find(({ id }) => id === track.id) ?? track);
+    const upcomingTracks = listDocumentsAfter(
+      latestTracks,
+      retainedTracks.at(-1),
+    );
+    for (
+      let index = queuedTracks.length - 1;
+      index >= retainedTracks.length;
+      index -= 1
+    ) {
+      playlist.remove(index);
+    }
+    upcomingTracks.forEach((track) => playlist.add(buildAudioSource(track)));
+    queuedTracks = [...retainedTracks, ...upcomingTracks];
+    updateLockScreenTrack(playlist, retainedTracks.at(-1));
+    onChange({ track: retainedTracks.at(-1) });
+  }
+
+  const statusSubscription = playlist.addListener(
+    "playlistStatusUpdate",
+    handleStatus,
+  );
+  publishTrackStart();
+  playlist.skipTo(startIndex);
+
+  return {
+    activateSession,
+    updateTracks,
+    startPlayback() {
+      activateSession();
+      playlist.play();
+      playStateMonitor.recordPlayRequest();
+    },
+    pausePlayback() {
+      playlist.pause();
+      playStateMonitor.recordPauseRequest();
+    },
+    seekToPosition(elapsedSec) {
+      playlist.seekTo(elapsedSec).catch(reportError);
+      onChange({ elapsedSec });
+    },
+    /** Stops the audio and the callbacks, and keeps the lock-screen controls. */
+    deactivateQueue() {
+      statusSubscription.remove();
+      playStateMonitor.cancelTimeout();
+      playlist.pause();
+    },
+    /** destroy() only unregisters a playlist; release() frees its native player. */
+    releaseQueue() {
+      playlist.destroy();
+      playlist.release();
+    },
+  };
+}
