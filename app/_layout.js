@@ -9,6 +9,7 @@ import NotificationCoordinator from "../components/notifications/NotificationCoo
 import OverlayProvider from "../components/overlays/OverlayProvider";
 import { AppearanceProvider } from "../lib/contexts/AppearanceContext";
 import { useLocalSetting } from "../lib/contexts/LocalSettingsContext";
+import { PlaybackProvider } from "../lib/contexts/PlaybackContext";
 import { useAccountState } from "../lib/contexts/SessionContext";
 import { usePalette } from "../lib/hooks/usePalette";
 
@@ -59,7 +60,9 @@ export default function RootStackLayout() {
       <AppearanceProvider>
         <KeyboardProvider>
           <OverlayProvider>
-            <RootStack />
+            <PlaybackProvider>
+              <RootStack />
+            </PlaybackProvider>
             <FailedMutationPrompt />
             <NotificationCoordinator />
           </OverlayProvider>

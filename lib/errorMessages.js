@@ -41,6 +41,8 @@ const MESSAGES_BY_REASON = {
   "upload-missing": "The photo didn't arrive. Please try again.",
   "photo-file-missing":
     "This photo is no longer on your phone. Please add it again.",
+  "already-reviewed":
+    "Another editor got there first, or the owner deleted it.",
   "not-owner": "You can only change your own photos.",
 
   "blocked-term":

@@ -11,6 +11,7 @@ const DEFAULT_SETTINGS = {
   accommodationLocation: null,
   signInIntent: null,
   requestedSignIn: null,
+  openPickerPurpose: null,
   pushRegistration: null,
   hasRequestedNotificationPermission: false,
 };

@@ -18,14 +18,23 @@ function getPermissionResponse() {
   };
 }
 
+function getPosition() {
+  const { lat, lon } = state.coordinates;
+  return {
+    coords: { latitude: lat, longitude: lon, accuracy: 10 },
+    timestamp: Date.now(),
+  };
+}
+
 function emitPosition() {
   if (state.coordinates) {
-    const coords = {
-      latitude: state.coordinates.lat,
-      longitude: state.coordinates.lon,
-      accuracy: 10,
-    };
-    watchers.forEach((watcher) => watcher({ coords, timestamp: Date.now() }));
+    watchers.forEach((watcher) => watcher(getPosition()));
+  }
+}
+
+function assertPermissionGranted() {
+  if (state.status !== "granted") {
+    throw new Error("Not authorized to use location services");
   }
 }
 
@@ -46,10 +55,16 @@ export async function hasServicesEnabledAsync() {
   return state.isServiceEnabled;
 }
 
-export async function watchPositionAsync(options, watcher) {
-  if (state.status !== "granted") {
-    throw new Error("Not authorized to use location services");
+export async function getCurrentPositionAsync() {
+  assertPermissionGranted();
+  if (!state.isServiceEnabled || !state.coordinates) {
+    throw new Error("Current location is unavailable");
   }
+  return getPosition();
+}
+
+export async function watchPositionAsync(options, watcher) {
+  assertPermissionGranted();
   watchers.add(watcher);
   setTimeout(emitPosition, 0);
   return { remove: () => watchers.delete(watcher) };
