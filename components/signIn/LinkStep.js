@@ -1,0 +1,72 @@
+import { useEffect, useEffectEvent } from "react";
+import { useFormState } from "react-hook-form";
+import { linkCredentialsSchema } from "../../functions/domain/signIn";
+import { useSignInForm } from "../../lib/hooks/useSignInForm";
+import AppText from "../AppText";
+import NoticeBanner from "../NoticeBanner";
+import PillButton from "../PillButton";
+import SurfaceCard from "../SurfaceCard";
+import InvalidLinkStep from "./InvalidLinkStep";
+import SignInLayout from "./SignInLayout";
+import SignInUnavailableNotice from "./SignInUnavailableNotice";
+
+/**
+ * Submits a link's `credentials` at once if `isRequestedByDevice`. Otherwise it asks first, because a stranger's
+ * link would sign this phone in to the stranger's account.
+ */
+export default function LinkStep({
+  credentials,
+  isRequestedByDevice,
+  onSubmit,
+  onClose,
+}) {
+  const { control, submitForm, isSubmitting, isUnavailable } = useSignInForm({
+    schema: linkCredentialsSchema,
+    defaultValues: credentials,
+    errorFieldName: "linkToken",
+    onSubmit,
+  });
+  const { errors } = useFormState({ control });
+  const submitLink = useEffectEvent(submitForm);
+
+  useEffect(() => {
+    if (isRequestedByDevice) {
+      submitLink();
+    }
+  }, [isRequestedByDevice]);
+
+  if (errors.linkToken) {
+    return (
+      <InvalidLinkStep message={errors.linkToken.message} onClose={onClose} />
+    );
+  }
+  return (
+    <SignInLayout
+      title={isRequestedByDevice ? "Signing you in" : "Is this you?"}
+      message="This link signs you in with the address below."
+      onClose={onClose}
+    >
+      <SurfaceCard>
+        <AppText variant="rowTitle" align="center">
+          {credentials.email}
+        </AppText>
+      </SurfaceCard>
+      {!isRequestedByDevice && (
+        <NoticeBanner message="The link wasn't asked for on this phone. Only carry on if this is your email address." />
+      )}
+      {isUnavailable && <SignInUnavailableNotice />}
+      <PillButton
+        label="Sign in"
+        size="large"
+        isBusy={isSubmitting}
+        onPress={submitForm}
+      />
+      <PillButton
+        label="Continue as a guest"
+        variant="outline"
+        size="large"
+        onPress={onClose}
+      />
+    </SignInLayout>
+  );
+}
