@@ -32,7 +32,8 @@ export default function FailedMutationPrompt() {
       confirmLabel: "Try again",
       cancelLabel: "Discard",
     });
-    await (shouldRetry ? outbox.retry(id) : outbox.discard(id));
+    // A stray tap on the backdrop resolves to null, and must not lose the change.
+    await (shouldRetry === false ? outbox.discard(id) : outbox.retry(id));
   });
 
   useEffect(() => {
