@@ -5,10 +5,12 @@ import {
   useSafeAreaInsets,
 } from "react-native-safe-area-context";
 import { useThemedStyles } from "../lib/hooks/useThemedStyles";
+import ScreenFooter from "./ScreenFooter";
 
 /**
  * The root of every screen. A `header` pads the top inset itself; `isFullBleed` leaves that inset to the content.
- * With `isTabScreen`, the tab bar provides the bottom inset. `avoidsKeyboard` keeps `footer` above the keyboard.
+ * With `isTabScreen`, the tab bar provides the mini-player and the bottom inset.
+ * `avoidsKeyboard` keeps `footer` above the keyboard.
  */
 export default function ScreenContainer({
   header,
@@ -16,6 +18,7 @@ export default function ScreenContainer({
   isTabScreen = false,
   isFullBleed = false,
   avoidsKeyboard = false,
+  hasMiniPlayer = true,
   children,
 }) {
   const styles = useThemedStyles(createStyles);
@@ -28,11 +31,7 @@ export default function ScreenContainer({
       {header}
       <View style={styles.body}>{children}</View>
       {!isTabScreen && (
-        <View
-          style={[footer && styles.footer, { paddingBottom: insets.bottom }]}
-        >
-          {footer}
-        </View>
+        <ScreenFooter hasMiniPlayer={hasMiniPlayer}>{footer}</ScreenFooter>
       )}
     </SafeAreaView>
   );
@@ -57,6 +56,5 @@ function createStyles(palette) {
   return StyleSheet.create({
     screen: { flex: 1, backgroundColor: palette.page },
     body: { flex: 1 },
-    footer: { backgroundColor: palette.card },
   });
 }

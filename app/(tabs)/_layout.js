@@ -1,7 +1,8 @@
-import { Tabs } from "expo-router/js-tabs";
+import { BottomTabBar, Tabs } from "expo-router/js-tabs";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AppIcon from "../../components/AppIcon";
+import MiniPlayer from "../../components/music/MiniPlayer";
 import { FONT_FAMILIES, SPACING, TEXT_VARIANTS } from "../../lib/designTokens";
 import { usePalette } from "../../lib/hooks/usePalette";
 import { useThemedStyles } from "../../lib/hooks/useThemedStyles";
@@ -33,6 +34,15 @@ function buildTabOptions({ name, title, icon }, unreadCount) {
   };
 }
 
+function renderTabBar(tabBarProps) {
+  return (
+    <>
+      <MiniPlayer />
+      <BottomTabBar {...tabBarProps} />
+    </>
+  );
+}
+
 export default function TabBarLayout() {
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
@@ -41,6 +51,7 @@ export default function TabBarLayout() {
 
   return (
     <Tabs
+      tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
         sceneStyle: styles.scene,

@@ -1,6 +1,7 @@
 import { useScrollToTop } from "expo-router";
 import { useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import AnnouncementList from "../../components/announcements/AnnouncementList";
 import ResortTimeNote from "../../components/events/ResortTimeNote";
 import LatestPhotosSection from "../../components/gallery/LatestPhotosSection";
 import StayDatesButton from "../../components/guide/StayDatesButton";
@@ -59,6 +60,7 @@ export default function HomeTabScreen() {
             isOffline={eventCollection.isOffline}
             syncedAt={eventCollection.syncedAt}
           />
+          <AnnouncementList />
           {hasStayEnded && <StayOverNotice />}
           <NextEventHero event={nextEvent} syncState={eventCollection} />
           {nextEvent && <ResortTimeNote epochMs={nextEvent.startsAt} />}

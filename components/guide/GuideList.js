@@ -36,7 +36,7 @@ function EmptyResult({ syncedAt, query, searchActions, emptyNotice }) {
 export default function GuideList({
   syncState,
   filterValue,
-  query,
+  query = "",
   searchActions,
   header,
   emptyNotice,
