@@ -5,11 +5,14 @@ import { createVideoPlayer } from "expo-video";
 const LOAD_TIMEOUT_MS = 20_000;
 
 /** Resolves with the first result that `readResult` returns for an `eventName` event, then releases `player`. */
-function waitForLoadResult(player, eventName, readResult) {
+function waitForLoadResult(
+  player,
+  { eventName, readResult, timeoutMs = LOAD_TIMEOUT_MS },
+) {
   return new Promise((resolve) => {
     const timeoutId = setTimeout(
       () => finishLoading({ outcome: "timeout" }),
-      LOAD_TIMEOUT_MS,
+      timeoutMs,
     );
     const subscription = player.addListener(eventName, (event) => {
       const result = readResult(event);
@@ -45,19 +48,19 @@ function readVideoResult({ status }) {
 }
 
 /** Resolves with `{ outcome: "loaded", durationSec }`, or with the outcome "unplayable" or "timeout". */
-export function loadAudioUrl(uri) {
-  return waitForLoadResult(
-    createAudioPlayer({ uri }),
-    "playbackStatusUpdate",
-    readAudioResult,
-  );
+export function loadAudioUrl(uri, { timeoutMs } = {}) {
+  return waitForLoadResult(createAudioPlayer({ uri }), {
+    eventName: "playbackStatusUpdate",
+    readResult: readAudioResult,
+    timeoutMs,
+  });
 }
 
 /** Resolves with `{ outcome }`, which is "loaded", "unplayable" or "timeout". */
-export function loadVideoUrl(uri) {
-  return waitForLoadResult(
-    createVideoPlayer({ uri }),
-    "statusChange",
-    readVideoResult,
-  );
+export function loadVideoUrl(uri, { timeoutMs } = {}) {
+  return waitForLoadResult(createVideoPlayer({ uri }), {
+    eventName: "statusChange",
+    readResult: readVideoResult,
+    timeoutMs,
+  });
 }

@@ -1,12 +1,14 @@
 import { deleteContent, saveContent } from "../api/content";
-import { useConfirmDialog } from "../contexts/OverlayContext";
+import { useConfirmDialog, useToastMessage } from "../contexts/OverlayContext";
 import { useServices } from "../contexts/ServicesContext";
+import { getDeletionErrorMessage } from "../editor/deletionMessages";
 import { useServerAction } from "./useServerAction";
 
 /** Saves and deletes the documents of one collection. Each action shows its outcome and resolves with its success. */
 export function useContentActions(collectionName) {
   const { firebase } = useServices();
   const { runAction } = useServerAction();
+  const showToast = useToastMessage();
   const requestConfirmation = useConfirmDialog();
 
   function saveDocument(id, fields) {
@@ -33,13 +35,21 @@ export function useContentActions(collectionName) {
     if (!isConfirmed) {
       return false;
     }
-    return runAction(
-      () => deleteContent(firebase, { collectionName, id, includesFollowing }),
-      {
-        successTitle: "Deleted",
-        failureTitle: "Not deleted",
-      },
-    );
+    try {
+      await deleteContent(firebase, { collectionName, id, includesFollowing });
+    } catch (error) {
+      // The message can list several events, which a toast would hide before they are read.
+      await requestConfirmation({
+        icon: "alert-circle",
+        title: "Not deleted",
+        message: getDeletionErrorMessage(error),
+        confirmLabel: "OK",
+        cancelLabel: null,
+      });
+      return false;
+    }
+    showToast({ kind: "success", title: "Deleted" });
+    return true;
   }
 
   return { saveDocument, confirmAndDelete };

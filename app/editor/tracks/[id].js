@@ -36,7 +36,7 @@ function TrackForm({ id, document: track, isNew }) {
       isNew={isNew}
       form={form}
       onSave={saveTrack}
-      onDelete={() => confirmAndDelete(id, { name: track.title })}
+      onDelete={() => confirmAndDelete(id, { name: track?.title })}
     >
       <ControlledField
         control={control}

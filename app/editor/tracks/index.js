@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import CompactRow from "../../../components/CompactRow";
 import OrderedListScreen from "../../../components/editor/OrderedListScreen";
+import { formatPlaybackTime } from "../../../lib/playback/playbackLabels";
 
 const EMPTY_NOTICE = {
   icon: "musical-notes",
@@ -19,7 +20,7 @@ export default function EditorTrackListScreen() {
       renderItem={({ item: track }) => (
         <CompactRow
           title={track.title}
-          subtitle={track.artist}
+          subtitle={`${track.artist} · ${formatPlaybackTime(track.durationSec)}`}
           imageUrl={track.artworkUrl}
           fallbackIcon="musical-notes"
           onPress={() => router.push(`/editor/tracks/${track.id}`)}

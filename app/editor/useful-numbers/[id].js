@@ -26,7 +26,7 @@ function UsefulNumberForm({ id, document: usefulNumber, isNew }) {
       isNew={isNew}
       form={form}
       onSave={(fields) => saveDocument(id, fields)}
-      onDelete={() => confirmAndDelete(id, { name: usefulNumber.label })}
+      onDelete={() => confirmAndDelete(id, { name: usefulNumber?.label })}
     >
       <ControlledField
         control={control}

@@ -9,13 +9,25 @@ import SwitchRow from "../../../components/SwitchRow";
 import TextField from "../../../components/TextField";
 import { MAX_LENGTH } from "../../../functions/domain/contentSchemas";
 import { formatCoordinates } from "../../../functions/domain/coordinates";
+import { isFarFromResort } from "../../../functions/domain/geography";
+import { RESORT } from "../../../functions/domain/resort";
+import { useConfirmDialog } from "../../../lib/contexts/OverlayContext";
 import { createVenueFormSchema } from "../../../lib/editor/formSchemas";
+import { useContentActions } from "../../../lib/hooks/useContentActions";
 import { useEditorForm } from "../../../lib/hooks/useEditorForm";
-import { useVenueEditing } from "../../../lib/hooks/useVenueEditing";
 import { VENUE_CATEGORY_OPTIONS } from "../../../lib/venueCategories";
 
+const DISTANT_POINT_DIALOG = {
+  icon: "warning",
+  title: `Save a place far from ${RESORT.name}?`,
+  message: "Its pin won't be anywhere near the resort on the map.",
+  confirmLabel: "Save anyway",
+  cancelLabel: "Check it",
+};
+
 function VenueForm({ id, document: venue, isNew }) {
-  const { saveVenue, deleteVenue } = useVenueEditing();
+  const requestConfirmation = useConfirmDialog();
+  const { saveDocument, confirmAndDelete } = useContentActions("venues");
   const form = useEditorForm(createVenueFormSchema, {
     name: venue?.name ?? "",
     category: venue?.category ?? null,
@@ -28,13 +40,23 @@ function VenueForm({ id, document: venue, isNew }) {
   });
   const { control } = form;
 
+  async function saveVenue(fields) {
+    if (
+      isFarFromResort(fields) &&
+      !(await requestConfirmation(DISTANT_POINT_DIALOG))
+    ) {
+      return false;
+    }
+    return saveDocument(id, fields);
+  }
+
   return (
     <EditorFormScreen
       noun="place"
       isNew={isNew}
       form={form}
-      onSave={(fields) => saveVenue(id, fields)}
-      onDelete={() => deleteVenue(venue)}
+      onSave={saveVenue}
+      onDelete={() => confirmAndDelete(id, { name: venue?.name })}
     >
       <ControlledField
         control={control}

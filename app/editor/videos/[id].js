@@ -34,7 +34,7 @@ function VideoForm({ id, document: video, isNew }) {
       isNew={isNew}
       form={form}
       onSave={saveVideo}
-      onDelete={() => confirmAndDelete(id, { name: video.title })}
+      onDelete={() => confirmAndDelete(id, { name: video?.title })}
     >
       <ControlledField
         control={control}

@@ -1,0 +1,306 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { resetConnection } from "../../lib/api/connection";
+import { subscribeToGuideCollection } from "../../lib/api/guideContent";
+import { createCollectionSync } from "../../lib/offline/collectionSync";
+import { selectPickerValue } from "../support/dateTimePicker";
+import {
+  enterFieldTexts,
+  pressButtons,
+  pressDialogButton,
+  renderEditorApp,
+  selectChoice,
+  waitForPathname,
+  waitForStoredContent,
+} from "../support/editorScreens";
+import { enterSearchQuery, selectFilterChip } from "../support/guideScreens";
+import { createMemoryStorage } from "../support/memoryStorage";
+import { addTestCleanup } from "../support/testCleanup";
+import { createTestClient } from "../support/testClient";
+import { createTestEvent, createTestVenue } from "../support/testData";
+import { waitUntil } from "../support/waitUntil";
+
+function createFoamParty(date, overrides) {
+  return createTestEvent({
+    title: "Foam party",
+    startsAt: Date.parse(`${date}T23:00+03:00`),
+    ...overrides,
+  });
+}
+
+function waitForStoredEvents(expectedEvents) {
+  return waitForStoredContent("events", expectedEvents, "startsAt");
+}
+
+function waitForEventRows(expectedLabels) {
+  return waitFor(() => {
+    const buttons = screen.queryAllByRole("button", { name: /^Actions for / });
+    expect(
+      buttons.map(({ props }) =>
+        props.accessibilityLabel.replace("Actions for ", ""),
+      ),
+    ).toEqual(expectedLabels);
+  });
+}
+
+/** Starts another phone's synchronization of events, and waits for its first read. */
+async function startSecondClient() {
+  const { firebase, connection } = await createTestClient(null);
+  const { store, startSync, stopSync } = createCollectionSync({
+    storage: createMemoryStorage(),
+    collectionName: "events",
+    subscribeToCollection: (updatedSinceMs, observer) =>
+      subscribeToGuideCollection(
+        firebase,
+        { collectionName: "events", updatedSinceMs },
+        observer,
+      ),
+  });
+  startSync();
+  addTestCleanup(stopSync);
+  await waitUntil(() => store.getState().syncedAt);
+  return {
+    disconnect: connection.disconnect,
+    reconnect() {
+      connection.reconnect();
+      return resetConnection(firebase);
+    },
+    getEvents: () =>
+      [...store.getState().documents].sort(
+        (first, second) => first.startsAt - second.startsAt,
+      ),
+  };
+}
+
+async function enterFridaySeries() {
+  await pressButtons("New event", "Weekly series");
+  await enterFieldTexts({ Title: "Foam party" });
+  await selectChoice("checkbox", "Friday");
+  await selectPickerValue("Start time", "23:00");
+  await selectPickerValue("End time", "04:00");
+  await selectPickerValue("From", "2038-05-03");
+  await selectPickerValue("Until", "2038-10-03");
+}
+
+describe("the event form", () => {
+  test("creates an event from 22:00 to 02:00 that ends on the next day", async () => {
+    const venue = await createTestVenue({ name: "Café Meltemi" });
+    await renderEditorApp("/editor/events");
+
+    await pressButtons("New event", "One event");
+    await enterFieldTexts({
+      Title: "Foam party",
+      "Price (optional)": "€15",
+      "Booking link (optional)": "https://example.com/foam",
+    });
+    await pressButtons("Place");
+    await enterSearchQuery("cafe");
+    await pressButtons("Café Meltemi");
+    await selectPickerValue("Start date", "2038-07-09");
+    await selectPickerValue("Start time", "22:00");
+    await selectPickerValue("End time", "02:00");
+    expect(screen.getByRole("button", { name: "End date" })).toHaveTextContent(
+      /10 Jul 2038/,
+    );
+    await pressButtons("Save");
+
+    await waitForEventRows(["Foam party, Fri 9 Jul, 22:00"]);
+    await waitForStoredEvents([
+      {
+        venueId: venue.id,
+        startsAt: Date.parse("2038-07-09T19:00Z"),
+        endsAt: Date.parse("2038-07-09T23:00Z"),
+        priceText: "€15",
+        bookingUrl: "https://example.com/foam",
+      },
+    ]);
+  });
+
+  test("shows every invalid field at once", async () => {
+    await renderEditorApp("/editor/events/new");
+
+    await enterFieldTexts({ "Booking link (optional)": "www.example.com" });
+    await pressButtons("Save");
+
+    expect(await screen.findByText("Fill this in.")).toBeOnTheScreen();
+    expect(screen.getByText("Pick a date.")).toBeOnTheScreen();
+    expect(screen.getAllByText("Pick a time.")).toHaveLength(2);
+    expect(
+      screen.getByText("Enter a full address that starts with https://"),
+    ).toBeOnTheScreen();
+  });
+
+  test("refuses an end before the start until the end is corrected", async () => {
+    const event = await createFoamParty("2038-07-09");
+    await renderEditorApp(`/editor/events/${event.id}`);
+    await selectPickerValue("End date", "2038-07-09");
+    await pressButtons("Save");
+    await screen.findByText("The event must end after it starts.");
+
+    await selectPickerValue("End date", "2038-07-12");
+    await waitFor(() =>
+      expect(
+        screen.queryByText("The event must end after it starts."),
+      ).toBeNull(),
+    );
+    await pressButtons("Save");
+
+    await waitForStoredEvents([
+      { endsAt: Date.parse("2038-07-12T03:00+03:00") },
+    ]);
+  });
+
+  test("keeps the end of an event that lasts several days", async () => {
+    const endsAt = Date.parse("2038-07-12T03:00+03:00");
+    const event = await createFoamParty("2038-07-09", { endsAt });
+    await renderEditorApp(`/editor/events/${event.id}`);
+
+    await enterFieldTexts({ Title: "Foam weekend" });
+    await pressButtons("Save");
+
+    await waitForStoredEvents([{ title: "Foam weekend", endsAt }]);
+  });
+
+  test("duplicates an event without its attendees, cancellation or series", async () => {
+    await createFoamParty("2038-07-09", {
+      attendeeCount: 5,
+      status: "cancelled",
+      seriesId: "fridays",
+    });
+    await renderEditorApp("/editor/events");
+
+    await pressButtons("Actions for Foam party, Fri 9 Jul, 23:00", "Duplicate");
+    await selectPickerValue("Start date", "2038-07-13");
+    await pressButtons("Save");
+
+    await waitForStoredEvents([
+      { attendeeCount: 5 },
+      {
+        title: "Foam party",
+        startsAt: Date.parse("2038-07-13T23:00+03:00"),
+        attendeeCount: 0,
+        status: "scheduled",
+        seriesId: null,
+      },
+    ]);
+  });
+});
+
+describe("the event list", () => {
+  test("filters by upcoming, weekly and past, and by search", async () => {
+    await createFoamParty("2038-07-09", { seriesId: "fridays" });
+    await createFoamParty("2038-07-16", { seriesId: "fridays" });
+    await createFoamParty("2038-07-10", { title: "Karaoke" });
+    await createTestEvent({
+      title: "Opening party",
+      startsAt: Date.now() - 86_400_000,
+    });
+    await renderEditorApp("/editor/events");
+
+    await enterSearchQuery("karaoke");
+    await waitForEventRows(["Karaoke, Sat 10 Jul, 23:00"]);
+    await enterSearchQuery("");
+    await selectFilterChip("Weekly");
+    await waitForEventRows(["Foam party, Fri 9 Jul, 23:00"]);
+    await selectFilterChip("Past");
+    await waitForEventRows([expect.stringMatching(/^Opening party/)]);
+  });
+
+  test("cancels an event and all that follow with a reason", async () => {
+    await Promise.all(
+      ["2038-07-09", "2038-07-16", "2038-07-23"].map((date) =>
+        createFoamParty(date, { seriesId: "fridays" }),
+      ),
+    );
+    await renderEditorApp("/editor/events");
+
+    await pressButtons(
+      "Actions for Foam party, Fri 16 Jul, 23:00",
+      "Cancel event",
+    );
+    await enterFieldTexts({ "Reason (optional)": "Pool closed" });
+    await pressButtons("Cancel event", "This and all that follow");
+
+    const cancellation = {
+      status: "cancelled",
+      cancellationReason: "Pool closed",
+    };
+    await waitForStoredEvents([
+      { status: "scheduled" },
+      cancellation,
+      cancellation,
+    ]);
+  });
+
+  test("undoes a cancellation", async () => {
+    await createFoamParty("2038-07-09", {
+      status: "cancelled",
+      cancellationReason: "High winds",
+    });
+    await renderEditorApp("/editor/events");
+
+    await pressButtons(
+      "Actions for Foam party, Fri 9 Jul, 23:00",
+      "Undo cancellation",
+    );
+
+    await waitForStoredEvents([
+      { status: "scheduled", cancellationReason: null },
+    ]);
+  });
+});
+
+describe("a weekly series", () => {
+  test("previews its dates, and is stored once when the first response is lost", async () => {
+    const app = await renderEditorApp("/editor/events");
+    await enterFridaySeries();
+    expect(screen.getByText("Creates 22 events")).toBeOnTheScreen();
+    expect(screen.getByText("2, 9, 16, 23, 30")).toBeOnTheScreen();
+
+    const responseDropped = app.dropNextResponse("saveEventSeries");
+    await pressButtons("Save");
+    await responseDropped;
+    await screen.findByText("Not saved");
+    await pressButtons("Save");
+
+    await waitForPathname(app, "/editor/events");
+    await waitForStoredEvents(Array(22).fill({ title: "Foam party" }));
+  });
+
+  test("reaches clients that were offline while it was entered, edited and one night was deleted", async () => {
+    const emptyClient = await startSecondClient();
+    emptyClient.disconnect();
+    const app = await renderEditorApp("/editor/events");
+    await enterFridaySeries();
+    await pressButtons("Save");
+    await waitForPathname(app, "/editor/events");
+    const staleClient = await startSecondClient();
+    staleClient.disconnect();
+
+    await pressButtons("Foam party, Fri 21 May, 23:00");
+    await enterFieldTexts({ Title: "Paint party" });
+    await pressButtons("Save", "This and all that follow");
+    await pressButtons(
+      "Actions for Foam party, Fri 14 May, 23:00",
+      "Delete",
+      "Only this event",
+    );
+    await pressDialogButton("Delete");
+    const storedEvents = await waitForStoredEvents([
+      { title: "Foam party" },
+      ...Array(20).fill({ title: "Paint party" }),
+    ]);
+    expect([
+      emptyClient.getEvents().length,
+      staleClient.getEvents().length,
+    ]).toEqual([0, 22]);
+    await Promise.all([emptyClient.reconnect(), staleClient.reconnect()]);
+
+    expect(await screen.findByText("21 events")).toBeOnTheScreen();
+    await waitUntil(() =>
+      expect(emptyClient.getEvents()).toEqual(storedEvents),
+    );
+    await waitUntil(() =>
+      expect(staleClient.getEvents()).toEqual(storedEvents),
+    );
+  });
+});
