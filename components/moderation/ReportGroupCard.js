@@ -5,6 +5,7 @@ import {
   REMOVAL_TEXTS,
   REPORT_REASON_OPTIONS,
 } from "../../lib/moderation/reportLabels";
+import MetadataLine from "../MetadataLine";
 import StatusPill from "../StatusPill";
 import ModerationCard from "./ModerationCard";
 import ReportedMessage from "./ReportedMessage";
@@ -79,6 +80,9 @@ export default function ReportGroupCard({ group, profile, onProfileChange }) {
       {targetType === "message" && <ReportedMessage group={group} />}
       {targetType === "photo" && <ReportedPhoto photoId={group.photoId} />}
       {targetType === "user" && (
+        <MetadataLine icon="person-outline" text="This person was reported" />
+      )}
+      {targetType === "user" && profile && (
         <ReportedProfile profile={profile} onProfileChange={onProfileChange} />
       )}
       <View style={styles.reasons}>

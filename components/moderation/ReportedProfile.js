@@ -3,7 +3,6 @@ import { RESET_DISPLAY_NAME } from "../../functions/domain/reports";
 import { resetUserProfile } from "../../lib/api/moderation";
 import { useServices } from "../../lib/contexts/ServicesContext";
 import { RADII, SPACING } from "../../lib/designTokens";
-import MetadataLine from "../MetadataLine";
 import RemoteImage from "../RemoteImage";
 import ServerActionButton from "./ServerActionButton";
 
@@ -43,32 +42,29 @@ export default function ReportedProfile({ profile, onProfileChange }) {
 
   return (
     <>
-      <MetadataLine icon="person-outline" text="This person was reported" />
-      {profile?.avatarUrl && (
+      {profile.avatarUrl && (
         <RemoteImage
           uri={profile.avatarUrl}
           label="Profile photo"
           style={styles.avatar}
         />
       )}
-      {profile && (
-        <View style={styles.buttons}>
+      <View style={styles.buttons}>
+        <ServerActionButton
+          {...NAME_RESET_BUTTON}
+          variant="outline"
+          size="small"
+          sendRequest={() => resetField("displayName")}
+        />
+        {profile.avatarUrl && (
           <ServerActionButton
-            {...NAME_RESET_BUTTON}
+            {...AVATAR_RESET_BUTTON}
             variant="outline"
             size="small"
-            sendRequest={() => resetField("displayName")}
+            sendRequest={() => resetField("avatar")}
           />
-          {profile.avatarUrl && (
-            <ServerActionButton
-              {...AVATAR_RESET_BUTTON}
-              variant="outline"
-              size="small"
-              sendRequest={() => resetField("avatar")}
-            />
-          )}
-        </View>
-      )}
+        )}
+      </View>
     </>
   );
 }

@@ -6,7 +6,7 @@ import { splitSearchWords } from "./textSearch.js";
 export const BLOCKED_TERMS_PATH = "blockedTerms/current";
 export const MAX_BLOCKED_TERM_COUNT = 1000;
 
-const MAX_TERM_LENGTH = 50;
+export const MAX_TERM_LENGTH = 50;
 const MAX_INPUT_LENGTH = 5000;
 
 /** Returns the form in which terms are compared: the normalized words of `text`, joined by spaces. */

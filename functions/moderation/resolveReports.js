@@ -8,13 +8,10 @@ import { unpublishApprovedPhoto } from "../photos/unpublishApprovedPhoto.js";
 import { dismissMessageReports, removeMessage } from "./messageVisibility.js";
 import { addReportResolutions, listOpenReports } from "./reports.js";
 
-const MAX_TARGET_KEY_LENGTH = 200;
-
 const argumentsSchema = v.object({
   targetKey: v.pipe(
     v.string(),
-    v.nonEmpty(),
-    v.maxLength(MAX_TARGET_KEY_LENGTH),
+    v.regex(/^[\w-]{1,200}$/, "Expected ids joined by underscores."),
   ),
   status: v.picklist(["actioned", "dismissed"]),
 });

@@ -1,5 +1,6 @@
 // A suspension is stored under a keyed hash of the e-mail address, so that it outlasts the account.
 import { getFirestore } from "firebase-admin/firestore";
+import { retryOnConflict } from "../common/conflicts.js";
 import { convertSnapshot } from "../common/documents.js";
 import { computeKeyedHash } from "../common/keyedHash.js";
 import { isUserSuspended } from "../domain/profile.js";
@@ -22,19 +23,21 @@ export async function linkSuspension(email, { userId, displayName }) {
 }
 
 /** Removes the identity of a deleted account from its suspension, which stays active. Returns the count updated. */
-export async function anonymizeSuspension(userId) {
-  const snapshot = await getFirestore()
-    .collection("suspensions")
-    .where("userId", "==", userId)
-    .get();
-  await Promise.all(
-    snapshot.docs.map((suspension) =>
-      // The precondition fails if a new account was linked after the query.
-      suspension.ref.update(
-        { userId: null, displayName: null },
-        { lastUpdateTime: suspension.updateTime },
+export function anonymizeSuspension(userId) {
+  return retryOnConflict(async () => {
+    const snapshot = await getFirestore()
+      .collection("suspensions")
+      .where("userId", "==", userId)
+      .get();
+    await Promise.all(
+      snapshot.docs.map((suspension) =>
+        // The precondition fails if a new account was linked after the query.
+        suspension.ref.update(
+          { userId: null, displayName: null },
+          { lastUpdateTime: suspension.updateTime },
+        ),
       ),
-    ),
-  );
-  return snapshot.size;
+    );
+    return snapshot.size;
+  });
 }
