@@ -32,8 +32,8 @@ export default function SignInScreen() {
     return () => queueMicrotask(unsubscribe);
   }, [isSignedIn, navigation, saveSignInIntent]);
 
-  function editEmail() {
-    setInitialEmail(pendingRequest.email);
+  function editEmail(email) {
+    setInitialEmail(email);
     clearRequest();
   }
 

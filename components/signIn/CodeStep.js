@@ -45,7 +45,7 @@ export default function CodeStep({
       <PillButton
         label="Use a different email"
         variant="text"
-        onPress={onEditEmail}
+        onPress={() => onEditEmail(email)}
       />
     </SignInLayout>
   );
