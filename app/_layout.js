@@ -36,10 +36,10 @@ function RootStack() {
         animation: isMotionReduced ? "fade" : "default",
       }}
     >
-      <Stack.Protected guard={!needsOnboarding}>
+      <Stack.Protected guard={!needsOnboarding} redirectTo="onboarding">
         <Stack.Screen name="(tabs)" />
       </Stack.Protected>
-      <Stack.Protected guard={needsOnboarding}>
+      <Stack.Protected guard={needsOnboarding} redirectTo="(tabs)">
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
       <Stack.Screen name="sign-in" options={modalOptions} />

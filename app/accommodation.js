@@ -59,7 +59,7 @@ export default function AccommodationScreen() {
   async function confirmRemoval() {
     const isConfirmed = await requestConfirmation({
       icon: "trash",
-      title: `Remove ${accommodationLocation.name}?`,
+      title: "Remove this pin?",
       confirmLabel: "Remove",
       isDestructive: true,
     });
@@ -104,9 +104,7 @@ export default function AccommodationScreen() {
       <PillButton
         label="Save"
         isDisabled={!coordinates || !nameResult.success}
-        onPress={() =>
-          saveAndClose({ name, lat: coordinates.lat, lon: coordinates.lon })
-        }
+        onPress={() => saveAndClose({ ...coordinates, name })}
         style={styles.saveButton}
       />
     </StickyBar>
