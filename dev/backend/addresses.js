@@ -23,6 +23,12 @@ const PORT_NAMES = [
   "inspector",
 ];
 
+function buildPortRange(firstPort) {
+  return Object.fromEntries(
+    PORT_NAMES.map((name, index) => [name, firstPort + index]),
+  );
+}
+
 function getPortRange(rangeIndex) {
   const offsetText = process.env.GLENDI_PORT_OFFSET ?? "0";
   if (!/^\d{1,4}$/.test(offsetText)) {
@@ -30,10 +36,8 @@ function getPortRange(rangeIndex) {
       `GLENDI_PORT_OFFSET must be an integer from 0 to 9999, received "${offsetText}"`,
     );
   }
-  const firstPort =
-    FIRST_PORT + Number(offsetText) + rangeIndex * PORTS_PER_BACKEND;
-  return Object.fromEntries(
-    PORT_NAMES.map((name, index) => [name, firstPort + index]),
+  return buildPortRange(
+    FIRST_PORT + Number(offsetText) + rangeIndex * PORTS_PER_BACKEND,
   );
 }
 
@@ -47,7 +51,16 @@ export function getTestPorts(workerId) {
   return getPortRange(workerId);
 }
 
-/** Returns the ports of a command that starts its own backend: a benchmark, soak or screenshot run. */
+/** Returns the ports of a command that starts its own backend, such as `npm run screenshots`. */
 export function getScriptPorts() {
   return getPortRange(MAX_TEST_WORKER_COUNT + 1);
+}
+
+/** Returns the ports of the backend whose `portName` is `port`. An entry point knows only the port that served it. */
+export function getSiblingPorts(portName, port) {
+  return buildPortRange(Number(port) - PORT_NAMES.indexOf(portName));
+}
+
+export function buildObjectStoreUrl({ host = LOOPBACK_HOST, ports }) {
+  return `http://${host}:${ports.objectStore}/glendi`;
 }

@@ -1,7 +1,7 @@
 import { mkdir, readFile, symlink, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { LOOPBACK_HOST } from "./addresses.js";
-import { REPOSITORY_ROOT } from "./repositoryRoot.js";
+import { REPOSITORY_ROOT } from "./repositoryRoot.cjs";
 
 const EMULATOR_NAMES = [
   "auth",

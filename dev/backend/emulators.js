@@ -1,11 +1,6 @@
 import { spawn } from "node:child_process";
-import { once } from "node:events";
-import { createInterface } from "node:readline";
-import { stripVTControlCharacters } from "node:util";
 import { PROJECT_ID } from "./addresses.js";
-
-const READY_TEXT = "All emulators ready";
-const LOAD_FAILURE_TEXT = "Failed to load function definition";
+import { superviseProcess } from "./processSupervisor.js";
 
 function spawnFirebaseCli({ directory, ports }) {
   const cliArguments = [
@@ -35,43 +30,11 @@ function spawnFirebaseCli({ directory, ports }) {
 }
 
 /** Starts the Auth, Firestore and Functions emulators for the Firebase project in `directory`. */
-export async function startEmulators({ directory, ports, onLogLine }) {
-  const cliProcess = spawnFirebaseCli({ directory, ports });
-  const exitPromise = once(cliProcess, "exit");
-  const startupLines = [];
-  let isStarting = true;
-
-  function interruptCli() {
-    if (!cliProcess.killed) cliProcess.kill("SIGINT");
-  }
-
-  async function stopEmulators() {
-    process.off("exit", interruptCli);
-    interruptCli();
-    await exitPromise;
-  }
-
-  process.on("exit", interruptCli);
-  const readyPromise = new Promise((resolve) => {
-    for (const input of [cliProcess.stdout, cliProcess.stderr]) {
-      createInterface({ input }).on("line", (rawLine) => {
-        const line = stripVTControlCharacters(rawLine);
-        if (isStarting) startupLines.push(line);
-        else onLogLine?.(line);
-        if (line.includes(READY_TEXT)) resolve();
-      });
-    }
+export function startEmulators({ directory, ports, onLogLine }) {
+  return superviseProcess(spawnFirebaseCli({ directory, ports }), {
+    name: "The Firebase CLI",
+    readyText: "All emulators ready",
+    failureText: "Failed to load function definition",
+    onLogLine,
   });
-  await Promise.race([readyPromise, exitPromise]);
-  isStarting = false;
-
-  const startupLog = startupLines.join("\n");
-  if (
-    !startupLog.includes(READY_TEXT) ||
-    startupLog.includes(LOAD_FAILURE_TEXT)
-  ) {
-    await stopEmulators();
-    throw new Error(`The Firebase emulators did not start:\n${startupLog}`);
-  }
-  return { close: stopEmulators };
 }

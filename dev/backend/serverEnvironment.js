@@ -1,9 +1,9 @@
 import { FUNCTIONS_REGION } from "../../functions/domain/deployment.js";
-import { LOOPBACK_HOST, PROJECT_ID } from "./addresses.js";
+import { buildObjectStoreUrl, LOOPBACK_HOST, PROJECT_ID } from "./addresses.js";
 
 /** Returns the functions' settings for the stand-in servers on `ports`. A phone reaches the backend at `host`. */
 export function buildServerSettings({ host, ports }) {
-  const objectStoreUrl = `http://${host}:${ports.objectStore}/glendi`;
+  const objectStoreUrl = buildObjectStoreUrl({ host, ports });
   return {
     SMTP_URL: `smtp://${LOOPBACK_HOST}:${ports.smtp}`,
     MAIL_FROM: "Glendi <hello@glendi.example>",

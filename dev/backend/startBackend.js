@@ -12,7 +12,7 @@ import {
   assertPortsAvailable,
   assertProgramsInstalled,
 } from "./prerequisites.js";
-import { REPOSITORY_ROOT } from "./repositoryRoot.js";
+import { REPOSITORY_ROOT } from "./repositoryRoot.cjs";
 import { buildServerSettings } from "./serverEnvironment.js";
 
 /**

@@ -1,17 +1,6 @@
-import { getFirestore, Timestamp } from "firebase-admin/firestore";
+import { getFirestore } from "firebase-admin/firestore";
+import { convertInstants } from "../../dev/backend/convertInstants";
 import { convertSnapshot } from "../../functions/common/documents";
-
-const INSTANT_FIELD_PATTERN = /(At|Until)$/;
-
-function convertInstants(fields) {
-  return Object.fromEntries(
-    Object.entries(fields).map(([name, value]) => {
-      const isInstant =
-        INSTANT_FIELD_PATTERN.test(name) && typeof value === "number";
-      return [name, isInstant ? Timestamp.fromMillis(value) : value];
-    }),
-  );
-}
 
 /** Returns `{ id, ...fields }` with instants in epoch milliseconds, or null if `path` does not exist. */
 export async function readDocument(path) {

@@ -6,5 +6,10 @@ export function addTestCleanup(cleanup) {
 }
 
 export async function runTestCleanups() {
-  while (cleanups.length > 0) await cleanups.pop()();
+  if (cleanups.length === 0) return;
+  try {
+    await cleanups.pop()();
+  } finally {
+    await runTestCleanups();
+  }
 }

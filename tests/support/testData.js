@@ -1,8 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { getAuth } from "firebase-admin/auth";
+import { HOUR_MS } from "../../functions/domain/durations";
 import { writeDocument } from "./database";
-
-const HOUR_MS = 3_600_000;
 
 export function createTestEmail() {
   return `user-${randomUUID()}@example.com`;

@@ -34,6 +34,14 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     }
   }
 
+  /** Prints the errors that the app reported during a failed test, because one of them is often the cause. */
+  handleTestEvent({ name }) {
+    if (name !== "test_fn_failure") return;
+    for (const error of this.global.getReportedErrors()) {
+      this.global.console.error("reportError received:", error);
+    }
+  }
+
   async teardown() {
     this.timers.forEach((timer) => clearTimeout(timer));
     await super.teardown();

@@ -1,0 +1,9 @@
+export function useFonts() {
+  return [true, null];
+}
+
+export function isLoaded() {
+  return true;
+}
+
+export async function loadAsync() {}
