@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { ScrollView, StyleSheet } from "react-native";
 import AccountCard from "../../components/guide/AccountCard";
+import SupportContactRow from "../../components/legal/SupportContactRow";
 import MenuGroup from "../../components/MenuGroup";
 import MenuRow from "../../components/MenuRow";
 import ScreenContainer from "../../components/ScreenContainer";
@@ -34,7 +35,6 @@ function RouteRows({ rows }) {
 export default function MoreTabScreen() {
   const { isEditor } = useSession();
   const openExternalLink = useExternalLink();
-  const supportEmail = getAppSetting("supportEmail");
 
   return (
     <ScreenContainer
@@ -65,18 +65,7 @@ export default function MoreTabScreen() {
             iconColor={CATEGORY_HUES.beach}
             onPress={() => openExternalLink(getAppSetting("facebookPageUrl"))}
           />
-          <MenuRow
-            role="link"
-            title="Contact support"
-            subtitle={supportEmail}
-            icon="mail"
-            onPress={() =>
-              openExternalLink(
-                `mailto:${supportEmail}`,
-                `Write to us at ${supportEmail}.`,
-              )
-            }
-          />
+          <SupportContactRow />
           <RouteRows rows={LEGAL_ROWS} />
         </MenuGroup>
       </ScrollView>
