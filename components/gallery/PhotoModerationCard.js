@@ -1,15 +1,11 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "../../lib/contexts/ServicesContext";
-import { RADII, SPACING } from "../../lib/designTokens";
-import { useThemedStyles } from "../../lib/hooks/useThemedStyles";
+import { SPACING } from "../../lib/designTokens";
 import { getPhotoLabel } from "../../lib/photos/photoStatus";
 import AppText from "../AppText";
+import ExpandableImage from "../moderation/ExpandableImage";
 import ModerationCard from "../moderation/ModerationCard";
-import PressableControl from "../PressableControl";
-import RemoteImage from "../RemoteImage";
 import RoundIconButton from "../RoundIconButton";
-import PhotoPagerModal from "./PhotoPagerModal";
 
 /** Shows the whole image, because the thumbnail's crop could hide what an editor must see. */
 export default function PhotoModerationCard({
@@ -18,26 +14,17 @@ export default function PhotoModerationCard({
   onSelectionToggle,
   ...cardProps
 }) {
-  const styles = useThemedStyles(createStyles);
-  const imageUrl = useServices().mediaStore.urlFor(photo.objectKey);
+  const { mediaStore } = useServices();
   const label = getPhotoLabel(photo);
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
 
   return (
     <ModerationCard createdAt={photo.createdAt} {...cardProps}>
       {Boolean(photo.caption) && <AppText>{photo.caption}</AppText>}
       <View>
-        <PressableControl
+        <ExpandableImage
+          imageUrl={mediaStore.urlFor(photo.objectKey)}
           label={label}
-          accessibilityHint="Opens it full screen"
-          onPress={() => setIsViewerOpen(true)}
-        >
-          <RemoteImage
-            uri={imageUrl}
-            contentFit="contain"
-            style={styles.image}
-          />
-        </PressableControl>
+        />
         {onSelectionToggle && (
           <RoundIconButton
             role="checkbox"
@@ -50,24 +37,10 @@ export default function PhotoModerationCard({
           />
         )}
       </View>
-      {isViewerOpen && (
-        <PhotoPagerModal
-          imageUrls={[imageUrl]}
-          label={label}
-          onClose={() => setIsViewerOpen(false)}
-        />
-      )}
     </ModerationCard>
   );
 }
 
-function createStyles(palette) {
-  return StyleSheet.create({
-    image: {
-      aspectRatio: 4 / 3,
-      borderRadius: RADII.card,
-      backgroundColor: palette.control,
-    },
-    checkbox: { position: "absolute", top: SPACING.sm, right: SPACING.sm },
-  });
-}
+const styles = StyleSheet.create({
+  checkbox: { position: "absolute", top: SPACING.sm, right: SPACING.sm },
+});

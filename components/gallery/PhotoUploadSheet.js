@@ -50,8 +50,7 @@ export default function PhotoUploadSheet({
     setImage(await pickImage(source));
   }
 
-  async function enqueuePhoto({ caption }) {
-    const { uri, width, height } = image;
+  async function enqueuePhoto({ uri, width, height }, caption) {
     const isQueued = await enqueueUpload(uri, {
       id: clientId,
       type: "submitPhoto",
@@ -93,7 +92,7 @@ export default function PhotoUploadSheet({
         size="large"
         isDisabled={!image}
         isBusy={isSubmitting}
-        onPress={handleSubmit(enqueuePhoto)}
+        onPress={handleSubmit(({ caption }) => enqueuePhoto(image, caption))}
       />
     </>
   );

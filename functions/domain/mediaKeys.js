@@ -1,7 +1,11 @@
 // Every object of a user is under one of two prefixes, and every object of a photo under one. A deletion lists the
 // prefix, and so also finds an object that an interrupted call wrote and never recorded.
 
+import * as v from "valibot";
+
 export const UPLOAD_ROOT_PREFIX = "uploads/";
+
+export const objectKeySchema = v.pipe(v.string(), v.maxLength(300));
 
 export function buildUploadPrefix(userId) {
   return `${UPLOAD_ROOT_PREFIX}${userId}/`;

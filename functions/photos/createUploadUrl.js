@@ -5,9 +5,10 @@ import { assertNotSuspended, requireSignedInUser } from "../common/callers.js";
 import { parseArguments } from "../common/parseArguments.js";
 import { consumeRateLimit } from "../common/rateLimits.js";
 import { HOUR_MS } from "../domain/durations.js";
+import { objectKeySchema } from "../domain/mediaKeys.js";
 import { UPLOAD_CONTENT_TYPE } from "../domain/photoLimits.js";
 import { assertUploadSize } from "./imageEncoding.js";
-import { assertOwnUploadKey, uploadKeySchema } from "./uploads.js";
+import { assertOwnUploadKey } from "./uploads.js";
 
 // The store checks the expiry when a request starts, so a slow upload may take longer.
 const URL_LIFETIME_SECONDS = 600;
@@ -15,7 +16,7 @@ const URL_LIMIT = { maxCount: 60, windowMs: HOUR_MS };
 const EDITOR_URL_LIMIT = { maxCount: 300, windowMs: HOUR_MS };
 
 const argumentsSchema = v.object({
-  key: uploadKeySchema,
+  key: objectKeySchema,
   byteCount: v.pipe(v.number(), v.integer(), v.minValue(1)),
 });
 

@@ -3,9 +3,10 @@ import * as v from "valibot";
 import { getObjectStore } from "../clients/objectStore.js";
 import { requireSignedInUser } from "../common/callers.js";
 import { parseArguments } from "../common/parseArguments.js";
-import { assertOwnUploadKey, uploadKeySchema } from "./uploads.js";
+import { objectKeySchema } from "../domain/mediaKeys.js";
+import { assertOwnUploadKey } from "./uploads.js";
 
-const argumentsSchema = v.object({ key: uploadKeySchema });
+const argumentsSchema = v.object({ key: objectKeySchema });
 
 export const deleteUpload = onCall(async (request) => {
   const user = await requireSignedInUser(request);

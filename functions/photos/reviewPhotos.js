@@ -5,13 +5,14 @@ import { requireEditor } from "../common/callers.js";
 import { retryOnConflict } from "../common/conflicts.js";
 import { parseArguments } from "../common/parseArguments.js";
 import { idSchema } from "../domain/fieldSchemas.js";
+import { objectKeySchema } from "../domain/mediaKeys.js";
 import { MAX_REVIEW_PHOTO_COUNT } from "../domain/photoLimits.js";
 import { getPhotosCollection } from "./photoDocuments.js";
 
 // `objectKey` names the image that the editor saw: an owner could delete a photo and submit another under its id.
 const argumentsSchema = v.object({
   photos: v.pipe(
-    v.array(v.object({ photoId: idSchema, objectKey: v.string() })),
+    v.array(v.object({ photoId: idSchema, objectKey: objectKeySchema })),
     v.minLength(1),
     v.maxLength(MAX_REVIEW_PHOTO_COUNT),
   ),

@@ -9,8 +9,6 @@ import { buildUploadKey, buildUploadPrefix } from "../domain/mediaKeys.js";
 
 const REFUSAL_CODES = ["invalid-argument", "permission-denied"];
 
-export const uploadKeySchema = v.pipe(v.string(), v.maxLength(300));
-
 /** Throws unless `key` is exactly `uploads/<userId>/<clientId>.jpg`. */
 export function assertOwnUploadKey(userId, key) {
   const clientId = key.slice(
