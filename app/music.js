@@ -35,7 +35,6 @@ export default function MusicScreen() {
     >
       <GuideList
         syncState={syncState}
-        query=""
         data={tracks}
         keyExtractor={(track) => track.id}
         renderItem={({ item }) => <TrackRow track={item} />}

@@ -40,18 +40,16 @@ export default function VideoPlayerScreen() {
     );
   }
 
-  const [nextVideo] = listDocumentsAfter(
-    sortByPosition(syncState.documents),
-    video,
-  );
+  const videos = sortByPosition(syncState.documents);
+  const nextVideoId = listDocumentsAfter(videos, video)[0]?.id;
 
   function playNextVideo() {
-    navigation.setParams({ id: nextVideo.id });
+    navigation.setParams({ id: nextVideoId });
   }
 
   function handleStreamError() {
     // Offline, every later video would fail too.
-    if (nextVideo && !syncState.isOffline) {
+    if (nextVideoId && !syncState.isOffline) {
       showToast({
         kind: "error",
         title: STREAM_ERROR_TITLE,
@@ -66,7 +64,7 @@ export default function VideoPlayerScreen() {
   return (
     <VideoPlayerLayout
       title={video.title}
-      onNextPress={nextVideo && playNextVideo}
+      onNextPress={nextVideoId && playNextVideo}
     >
       <VideoStream key={id} video={video} onError={handleStreamError} />
     </VideoPlayerLayout>

@@ -16,7 +16,6 @@ export default function VideoListScreen() {
     >
       <GuideList
         syncState={syncState}
-        query=""
         data={sortByPosition(syncState.documents)}
         keyExtractor={(video) => video.id}
         renderItem={({ item }) => <VideoCard video={item} />}

@@ -47,8 +47,13 @@ export function createTrackQueue({
 
   function handleIndexChange(nextIndex) {
     // AVQueuePlayer removes a failed item with no error event.
-    if (Platform.OS === "ios" && !hasTrackLoaded && nextIndex > currentIndex) {
-      onSkippedError(queuedTracks[currentIndex]);
+    if (Platform.OS === "ios") {
+      const firstUnloadedIndex = hasTrackLoaded
+        ? currentIndex + 1
+        : currentIndex;
+      queuedTracks
+        .slice(firstUnloadedIndex, nextIndex)
+        .forEach((track) => onSkippedError(track));
     }
     currentIndex = nextIndex;
     hasTrackLoaded = false;
@@ -72,9 +77,9 @@ export function createTrackQueue({
   }
 
   function handleStatus(status) {
-    // A playlist starts at index 0, and events from before skipTo() can still arrive.
+    // Events are asynchronous, so one can describe the playlist before skipTo() or remove().
     hasReachedStartIndex ||= status.currentIndex === startIndex;
-    if (!hasReachedStartIndex) {
+    if (!hasReachedStartIndex || !queuedTracks[status.currentIndex]) {
       return;
     }
     if (status.currentIndex !== currentIndex) {
