@@ -15,6 +15,7 @@ import { createFakeReminderScheduler } from "../fakes/fakeReminderScheduler";
 import { storeLaunchState } from "../launchState";
 import FakeDateTimeControl from "./FakeDateTimeControl";
 import FakeMapCanvas from "./FakeMapCanvas";
+import "./phoneAppearance.css";
 
 // react-native-web lacks this method, which on a phone themes the keyboard and the system dialogs.
 Appearance.setColorScheme = () => {};
@@ -27,14 +28,12 @@ const firebase = connectToEmulators(
   backendAddress,
 );
 const fileStore = createFakeFileStore();
+const mediaBaseUrl = buildObjectStoreUrl(backendAddress);
 const services = {
   firebase,
   fileStore,
-  mediaStore: createObjectMediaStore({
-    firebase,
-    fileStore,
-    mediaBaseUrl: buildObjectStoreUrl(backendAddress),
-  }),
+  mediaBaseUrl,
+  mediaStore: createObjectMediaStore({ firebase, fileStore, mediaBaseUrl }),
   pushGateway: createFakePushGateway(),
   reminderScheduler: createFakeReminderScheduler(),
   MapCanvas: FakeMapCanvas,

@@ -11,6 +11,7 @@ export function createPhoneServices({ firebase, mediaBaseUrl }) {
   return {
     firebase,
     fileStore,
+    mediaBaseUrl,
     mediaStore: createObjectMediaStore({ firebase, fileStore, mediaBaseUrl }),
     pushGateway: createNativePushGateway(),
     reminderScheduler: createNativeReminderScheduler(),
