@@ -2,11 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useGuideCollection } from "../../lib/hooks/useGuideCollection";
-import EmptyListNotice from "../EmptyListNotice";
-import ScreenContainer from "../ScreenContainer";
-import ScreenHeader from "../ScreenHeader";
-import SkeletonList from "../SkeletonList";
-import ConnectionNotice from "./ConnectionNotice";
+import MissingDocumentScreen from "../guide/MissingDocumentScreen";
 
 /**
  * Renders the form `component` with `{ id, document, isNew }` for the route's `id`. The id "new" gives
@@ -17,13 +13,13 @@ export default function ContentFormLoader({
   component: FormComponent,
 }) {
   const { id, copiedId } = useLocalSearchParams();
-  const { documentsById, isLoading } = useGuideCollection(collectionName);
+  const syncState = useGuideCollection(collectionName);
   const [generatedId] = useState(() => randomUUID());
   const isNew = id === "new";
   const sourceId = isNew ? copiedId : id;
 
   // The first version is retained, so that a deletion does not unmount the form and its typed text.
-  const currentDocument = documentsById.get(sourceId);
+  const currentDocument = syncState.documentsById.get(sourceId);
   const [initialDocument, setInitialDocument] = useState(currentDocument);
   if (currentDocument && !initialDocument) {
     setInitialDocument(currentDocument);
@@ -39,23 +35,12 @@ export default function ContentFormLoader({
     );
   }
   return (
-    <ScreenContainer
-      header={
-        <ScreenHeader title="Editor">
-          <ConnectionNotice />
-        </ScreenHeader>
-      }
-    >
-      {isLoading ? (
-        <SkeletonList />
-      ) : (
-        <EmptyListNotice
-          size="large"
-          icon="trash"
-          title="Not in the guide"
-          message="It may have been deleted. Go back and pick another."
-        />
-      )}
-    </ScreenContainer>
+    <MissingDocumentScreen
+      title="Editor"
+      noun="entry"
+      syncState={syncState}
+      listLabel="Back to Editor"
+      listPath="/editor"
+    />
   );
 }

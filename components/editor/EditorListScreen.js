@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatCount } from "../../lib/countLabels";
 import { SPACING } from "../../lib/designTokens";
@@ -16,11 +17,15 @@ function RowSeparator() {
   return <View style={styles.separator} />;
 }
 
-/** A list of `documents`, each one `noun`. `children` go in the header; `emptyNotice` holds EmptyListNotice's props. */
+/**
+ * A list of `documents`, each one `noun`. It returns to the top when `filterKey` changes.
+ * `children` go in the header, and `emptyNotice` holds EmptyListNotice's props.
+ */
 export default function EditorListScreen({
   title,
   noun,
   documents,
+  filterKey,
   isLoading,
   renderItem,
   emptyNotice,
@@ -28,6 +33,11 @@ export default function EditorListScreen({
   footer,
   children,
 }) {
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
+
   const header = (
     <ScreenHeader
       title={title}
@@ -55,6 +65,7 @@ export default function EditorListScreen({
         <SkeletonList />
       ) : (
         <FlashList
+          ref={listRef}
           data={documents}
           keyExtractor={(document) => document.id}
           renderItem={renderItem}

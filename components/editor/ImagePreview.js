@@ -1,12 +1,13 @@
 import * as v from "valibot";
 import { createUrlSchema } from "../../functions/domain/contentSchemas";
-import { getAppSetting } from "../../lib/appSettings";
+import { useServices } from "../../lib/contexts/ServicesContext";
 import RemoteImage from "../RemoteImage";
 
 /** A RemoteImage for text that is still being typed. It requests only an address that the form would accept. */
 export default function ImagePreview({ urlText, ...imageProps }) {
+  const { mediaBaseUrl } = useServices();
   const { success, output } = v.safeParse(
-    createUrlSchema(getAppSetting("mediaBaseUrl")),
+    createUrlSchema(mediaBaseUrl),
     urlText,
   );
 

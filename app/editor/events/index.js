@@ -68,6 +68,7 @@ export default function EditorEventListScreen() {
         title="Events"
         noun="event"
         documents={searchEvents(filteredEvents, venuesById, query)}
+        filterKey={`${filter}:${query}`}
         isLoading={isLoading}
         renderItem={({ item }) => (
           <EditorEventRow event={item} onActionsPress={openEventActions} />

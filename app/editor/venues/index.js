@@ -38,6 +38,7 @@ export default function EditorVenueListScreen() {
       title="Places"
       noun="place"
       documents={searchVenues(selectVenues(venues, null), query)}
+      filterKey={query}
       isLoading={isLoading}
       renderItem={({ item }) => <EditorVenueRow venue={item} />}
       emptyNotice={{

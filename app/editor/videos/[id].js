@@ -5,6 +5,7 @@ import ImageField from "../../../components/editor/ImageField";
 import UrlField from "../../../components/editor/UrlField";
 import TextField from "../../../components/TextField";
 import { MAX_LENGTH } from "../../../functions/domain/contentSchemas";
+import { useMusicPlayer } from "../../../lib/contexts/PlaybackContext";
 import { createVideoFormSchema } from "../../../lib/editor/formSchemas";
 import { loadVideoUrl } from "../../../lib/editor/mediaLoading";
 import { useContentActions } from "../../../lib/hooks/useContentActions";
@@ -12,6 +13,7 @@ import { useEditorForm } from "../../../lib/hooks/useEditorForm";
 import { useMediaUrlCheck } from "../../../lib/hooks/useMediaUrlCheck";
 
 function VideoForm({ id, document: video, isNew }) {
+  const { pausePlayback: pauseMusic } = useMusicPlayer();
   const { saveDocument, confirmAndDelete } = useContentActions("videos");
   const form = useEditorForm(createVideoFormSchema, {
     title: video?.title ?? "",
@@ -22,6 +24,8 @@ function VideoForm({ id, document: video, isNew }) {
   const checkVideoUrl = useMediaUrlCheck(form, "videoUrl", loadVideoUrl);
 
   async function saveVideo(fields) {
+    // On iOS, releasing a video player clears the music's lock-screen controls. Resuming restores them.
+    pauseMusic();
     return (
       (await checkVideoUrl(fields.videoUrl)) !== null &&
       saveDocument(id, fields)
