@@ -19,7 +19,7 @@ export default function PhotoCaption({ style, children }) {
 
 const styles = StyleSheet.create({
   caption: { marginTop: "auto" },
-  fade: { height: 64 },
+  fade: { height: 48 },
   content: {
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,

@@ -155,10 +155,13 @@ export function getTintColor(hexColor) {
   return `${hexColor}1F`;
 }
 
-/** Returns the colours of `tone`: "neutral", "accent", "success", "warning", "error" or "overPhoto". */
+/** Returns the colours of `tone`: "neutral", "accent", "success", "warning", "error", "solid" or "overPhoto". */
 export function getToneColors(palette, tone) {
   if (tone === "neutral") {
     return { foreground: palette.secondaryText, background: palette.control };
+  }
+  if (tone === "solid") {
+    return { foreground: palette.onFill, background: palette.accentFill };
   }
   if (tone === "overPhoto") {
     return { foreground: palette.onPhoto, background: palette.photoScrim };

@@ -48,7 +48,10 @@ function buildScopeOptions(stay) {
   ];
 }
 
-function selectScopeEvents(scope, { events, attendedEvents, stay, nowMs }) {
+// As a hook, the selection is memoized apart from the search, so a keystroke does not sort again.
+function useScopeEvents(scope, { events, attendedEvents, stay }) {
+  const nowMs = useCurrentTime();
+
   if (scope === "attended") {
     return attendedEvents;
   }
@@ -84,11 +87,10 @@ export default function EventsTabScreen() {
   const deferredQuery = useDeferredValue(query);
 
   const scope = SCOPES.includes(scopeParameter) ? scopeParameter : "stay";
-  const scopeEvents = selectScopeEvents(scope, {
+  const scopeEvents = useScopeEvents(scope, {
     events: eventCollection.documents,
     attendedEvents,
     stay,
-    nowMs,
   });
   const isEndedStay =
     scope === "stay" && stay !== null && isStayOver(stay, nowMs);

@@ -22,6 +22,10 @@ import { useGuideCollection } from "../../lib/hooks/useGuideCollection";
 import { useUserLocation } from "../../lib/hooks/useUserLocation";
 import { formatDistance } from "../../lib/locationLabels";
 
+function useCategoryVenues(category) {
+  return selectVenues(useGuideCollection("venues").documents, category);
+}
+
 export default function VenuesTabScreen() {
   const venueCollection = useGuideCollection("venues");
   const { coordinates } = useUserLocation({ shouldRequestPermission: false });
@@ -29,7 +33,7 @@ export default function VenuesTabScreen() {
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
   const isNearResort = coordinates !== null && !isFarFromResort(coordinates);
-  const categoryVenues = selectVenues(venueCollection.documents, category);
+  const categoryVenues = useCategoryVenues(category);
   const clearCategoryActions = category
     ? [{ label: "Look in all places", onPress: () => setCategory(null) }]
     : [];

@@ -2,7 +2,7 @@ import StatusPill from "../StatusPill";
 
 export const EVENT_PHASE_PILLS = {
   cancelled: { label: "Cancelled", icon: "close-circle", tone: "error" },
-  inProgress: { label: "On now", icon: "radio", tone: "accent" },
+  inProgress: { label: "On now", icon: "radio", tone: "solid" },
   ended: { label: "Ended", tone: "neutral" },
 };
 

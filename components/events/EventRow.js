@@ -8,22 +8,30 @@ import MetadataLine from "../MetadataLine";
 import EventPills, { buildEventAnnouncement } from "./EventPills";
 
 /** `phase` comes from getEventPhase. `overlappingTitle` names another attended event at the same time. */
-function EventRow({ event, phase, timeText, overlappingTitle, style }) {
+function EventRow({
+  event,
+  phase,
+  timeText,
+  overlappingTitle,
+  showsVenue = true,
+  style,
+}) {
   const venue = useGuideDocument("venues", event.venueId);
   const { isAttending, attendeeCount } = useEventAttendance(event);
   const pillProps = { phase, isAttending, attendeeCount };
+  const venueName = showsVenue && venue?.name;
   const overlapText = overlappingTitle && `Overlaps with ${overlappingTitle}`;
 
   return (
     <CompactRow
       title={event.title}
       valueText={buildEventAnnouncement(
-        [timeText, venue?.name, overlapText],
+        [timeText, venueName, overlapText],
         pillProps,
       )}
       imageUrl={getEventImageUrl(event, venue)}
       fallbackIcon="calendar-outline"
-      imageSize={88}
+      imageSize={showsVenue ? 88 : 72}
       onPress={() => router.push(`/events/${event.id}`)}
       style={style}
     >
@@ -34,7 +42,7 @@ function EventRow({ event, phase, timeText, overlappingTitle, style }) {
         variant="detailBold"
         numberOfLines={2}
       />
-      {venue && <MetadataLine icon="location-outline" text={venue.name} />}
+      {venueName && <MetadataLine icon="location-outline" text={venueName} />}
       {overlapText && (
         <MetadataLine
           icon="warning"

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import GroupLabel from "../GroupLabel";
+import AppText from "../AppText";
 
 export default function DetailSection({ title, children }) {
   return (
     <View style={styles.section}>
-      <GroupLabel>{title}</GroupLabel>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
       {children}
     </View>
   );

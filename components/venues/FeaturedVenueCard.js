@@ -17,7 +17,7 @@ function FeaturedVenueCard({ venue, distanceText, isCompact = false, style }) {
       aria-valuetext={`Featured, ${summaryText}`}
       imageUrl={venue.imageUrls[0]}
       fallbackIcon={icon}
-      minHeight={isCompact ? 175 : 200}
+      minHeight={isCompact ? 175 : 216}
       pills={!isCompact && <FeaturedPill />}
       onPress={() => router.push(`/venues/${venue.id}`)}
       style={style}

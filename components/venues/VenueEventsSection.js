@@ -27,6 +27,7 @@ export default function VenueEventsSection({ venueId }) {
         <EventRow
           key={event.id}
           event={event}
+          showsVenue={false}
           phase={getEventPhase(event, nowMs)}
           timeText={formatEventStart(event, nowMs)}
         />
