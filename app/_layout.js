@@ -43,6 +43,7 @@ function RootStack() {
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
       <Stack.Screen name="sign-in" options={modalOptions} />
+      <Stack.Screen name="sign-in-link" options={modalOptions} />
       <Stack.Screen name="stay" options={modalOptions} />
       <Stack.Screen name="gallery/[id]" options={{ animation: "fade" }} />
       <Stack.Screen name="videos/[id]" options={{ animation: "fade" }} />

@@ -4,6 +4,7 @@ import { ClientStateProvider } from "../lib/contexts/ClientStateContext";
 import { ClockProvider } from "../lib/contexts/ClockContext";
 import { ServicesContext } from "../lib/contexts/ServicesContext";
 import { useAppFonts } from "../lib/hooks/useAppFonts";
+import RenderErrorBoundary from "./errors/RenderErrorBoundary";
 
 // The root layout hides the splash screen, once the fonts and the stored state are loaded.
 preventAutoHideAsync();
@@ -21,10 +22,12 @@ export default function AppRoot({ services, context, location }) {
       <ClockProvider>
         <ClientStateProvider>
           {areFontsSettled && (
-            <ExpoRoot
-              context={context ?? getRouteContext()}
-              location={location}
-            />
+            <RenderErrorBoundary>
+              <ExpoRoot
+                context={context ?? getRouteContext()}
+                location={location}
+              />
+            </RenderErrorBoundary>
           )}
         </ClientStateProvider>
       </ClockProvider>
