@@ -2,21 +2,20 @@ import { useEffect } from "react";
 import { getResortDate } from "../../functions/domain/resortTime";
 import { useClientState } from "../contexts/ClientStateContext";
 import { useCurrentTime } from "./useCurrentTime";
-import { useIsOffline } from "./useIsOffline";
 import { useStoreState } from "./useStoreState";
 
 /** Returns the cached forecast, and reads it again when it is stale. `today` is undefined if no day matches. */
 export function useForecast() {
-  const { forecastCache } = useClientState();
+  const { forecastCache, connectionStore } = useClientState();
   const { days, isLoading, hasReadFailed } = useStoreState(forecastCache.store);
-  const isOffline = useIsOffline();
+  const { isConnected, isOffline } = useStoreState(connectionStore);
   const nowMs = useCurrentTime();
   const todayDate = getResortDate(nowMs);
 
-  // Runs each minute and when the connection returns.
+  // Runs each minute and after each reconnection, which rejects a read that is in progress.
   useEffect(() => {
     forecastCache.refreshStaleForecast();
-  }, [forecastCache, nowMs, isOffline]);
+  }, [forecastCache, nowMs, isConnected]);
 
   return {
     days,
