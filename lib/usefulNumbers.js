@@ -7,31 +7,35 @@ export const NATIONAL_NUMBERS = {
     group: "emergency",
     label: "Emergency",
     phone: "112",
-    note: "Free from any phone. They speak English.",
+    note: "Free, and they speak English.",
   },
   police: {
     id: "national-100",
     group: "emergency",
     label: "Police",
     phone: "100",
+    icon: "shield",
   },
   ambulance: {
     id: "national-166",
     group: "emergency",
     label: "Ambulance",
     phone: "166",
+    icon: "medkit",
   },
   fire: {
     id: "national-199",
     group: "emergency",
     label: "Fire brigade",
     phone: "199",
+    icon: "flame",
   },
   coastGuard: {
     id: "national-108",
     group: "emergency",
     label: "Coast guard",
     phone: "108",
+    icon: "boat",
   },
 };
 

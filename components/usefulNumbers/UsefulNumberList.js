@@ -24,7 +24,7 @@ export default function UsefulNumberList() {
             <PhoneNumberRow
               key={entry.id}
               entry={entry}
-              icon={group.icon}
+              icon={entry.icon ?? group.icon}
               iconColor={group.value === "emergency" ? "error" : "accent"}
             />
           ))}
