@@ -1,5 +1,5 @@
 import { useNavigation } from "expo-router";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import CodeStep from "../components/signIn/CodeStep";
 import EmailStep from "../components/signIn/EmailStep";
 import NewProfileStep from "../components/signIn/NewProfileStep";
@@ -21,16 +21,19 @@ export default function SignInScreen() {
   const [initialEmail, setInitialEmail] = useState("");
 
   // Android's back button removes the screen without calling cancelSignIn.
-  useEffect(() => {
-    if (isSignedIn) {
-      return undefined;
+  const handleRemoval = useEffectEvent(() => {
+    if (!isSignedIn) {
+      saveSignInIntent(null);
     }
+  });
+
+  useEffect(() => {
     const unsubscribe = navigation.addListener("removed", () =>
-      saveSignInIntent(null),
+      handleRemoval(),
     );
     // The router emits "removed" after this cleanup has run.
     return () => queueMicrotask(unsubscribe);
-  }, [isSignedIn, navigation, saveSignInIntent]);
+  }, [navigation]);
 
   function editEmail(email) {
     setInitialEmail(email);

@@ -25,5 +25,5 @@ export default function BrandMark({ size, isRound = false }) {
 
 const styles = StyleSheet.create({
   tile: { alignItems: "center", justifyContent: "center" },
-  mark: { width: "72%", height: "72%" },
+  mark: { width: "96%", height: "96%" },
 });

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import IconTile from "../IconTile";
 import DisplayNameField from "../profile/DisplayNameField";
 import StayDateFields from "../stay/StayDateFields";
-import OnboardingLayout from "./OnboardingLayout";
+import OnboardingStepFrame from "./OnboardingStepFrame";
 
 export default function GuestDetailsStep({
   control,
@@ -11,7 +11,7 @@ export default function GuestDetailsStep({
   onSkip,
 }) {
   return (
-    <OnboardingLayout
+    <OnboardingStepFrame
       stepNumber={2}
       illustration={
         <IconTile
@@ -33,7 +33,7 @@ export default function GuestDetailsStep({
         control={control}
         hint="Nobody sees it until you sign in."
       />
-    </OnboardingLayout>
+    </OnboardingStepFrame>
   );
 }
 

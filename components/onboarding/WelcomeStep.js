@@ -11,9 +11,9 @@ import { useThemedStyles } from "../../lib/hooks/useThemedStyles";
 import BrandMark from "../BrandMark";
 import IconTile from "../IconTile";
 import TitleBlock from "../TitleBlock";
-import OnboardingLayout from "./OnboardingLayout";
+import OnboardingStepFrame from "./OnboardingStepFrame";
 
-const PANEL_HEIGHT_RATIO = 0.3;
+const PANEL_HEIGHT_RATIO = 0.33;
 const FEATURES = [
   {
     icon: "sparkles",
@@ -25,7 +25,7 @@ const FEATURES = [
     icon: "people",
     color: CATEGORY_HUES.bar,
     title: "Find your crowd",
-    subtitle: "Chat with people going where you are",
+    subtitle: "Meet people going to the same events",
   },
   {
     icon: "map",
@@ -48,7 +48,7 @@ export default function WelcomeStep({ onContinue, onSkip }) {
   );
 
   return (
-    <OnboardingLayout
+    <OnboardingStepFrame
       stepNumber={1}
       illustration={illustration}
       title={`Welcome to ${APP_NAME}`}
@@ -63,7 +63,7 @@ export default function WelcomeStep({ onContinue, onSkip }) {
           <TitleBlock title={title} subtitle={subtitle} />
         </View>
       ))}
-    </OnboardingLayout>
+    </OnboardingStepFrame>
   );
 }
 

@@ -4,12 +4,11 @@ import {
 } from "../../functions/domain/signIn";
 import { useSignInForm } from "../../lib/hooks/useSignInForm";
 import ControlledField from "../ControlledField";
-import PillButton from "../PillButton";
 import CodeField from "./CodeField";
-import SignInUnavailableNotice from "./SignInUnavailableNotice";
+import SignInSubmitButton from "./SignInSubmitButton";
 
 export default function CodeForm({ email, onSubmit }) {
-  const { control, submitForm, isSubmitting, isUnavailable } = useSignInForm({
+  const form = useSignInForm({
     schema: codeCredentialsSchema,
     defaultValues: { email, code: "" },
     errorFieldName: "code",
@@ -19,20 +18,14 @@ export default function CodeForm({ email, onSubmit }) {
   return (
     <>
       <ControlledField
-        control={control}
+        control={form.control}
         name="code"
         component={CodeField}
         label="Sign-in code"
         hint={`It works for ${SIGN_IN_VALIDITY_MINUTES} minutes. Can't see it? Check your spam.`}
-        onComplete={submitForm}
+        onComplete={form.submitForm}
       />
-      {isUnavailable && <SignInUnavailableNotice />}
-      <PillButton
-        label="Sign in"
-        size="large"
-        isBusy={isSubmitting}
-        onPress={submitForm}
-      />
+      <SignInSubmitButton label="Sign in" form={form} />
     </>
   );
 }

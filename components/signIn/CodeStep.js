@@ -26,9 +26,7 @@ export default function CodeStep({
       onClose={onClose}
     >
       <AppText color="secondaryText">
-        {isMailSent
-          ? "We've just sent it to "
-          : "Use the latest one we sent to "}
+        {isMailSent ? "We sent it to " : "Use the latest one we sent to "}
         <AppText variant="bodyBold" color="accent">
           {email}
         </AppText>

@@ -8,10 +8,10 @@ import PillButton from "../PillButton";
 import TextField from "../TextField";
 import LegalLinks from "./LegalLinks";
 import SignInLayout from "./SignInLayout";
-import SignInUnavailableNotice from "./SignInUnavailableNotice";
+import SignInSubmitButton from "./SignInSubmitButton";
 
 export default function EmailStep({ initialEmail, onSubmit, onClose }) {
-  const { control, submitForm, isSubmitting, isUnavailable } = useSignInForm({
+  const form = useSignInForm({
     schema: signInRequestSchema,
     defaultValues: { email: initialEmail },
     errorFieldName: "email",
@@ -25,11 +25,11 @@ export default function EmailStep({ initialEmail, onSubmit, onClose }) {
       onClose={onClose}
     >
       <ControlledField
-        control={control}
+        control={form.control}
         name="email"
         component={TextField}
         label="Email address"
-        hint={`New or returning, we'll send you a ${SIGN_IN_CODE_LENGTH}-digit code. No password needed.`}
+        hint={`We'll send you a ${SIGN_IN_CODE_LENGTH}-digit code. No password needed.`}
         icon="mail-outline"
         placeholder="name@example.com"
         keyboardType="email-address"
@@ -37,15 +37,9 @@ export default function EmailStep({ initialEmail, onSubmit, onClose }) {
         autoComplete="email"
         autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={form.submitForm}
       />
-      {isUnavailable && <SignInUnavailableNotice />}
-      <PillButton
-        label="Email me a code"
-        size="large"
-        isBusy={isSubmitting}
-        onPress={submitForm}
-      />
+      <SignInSubmitButton label="Email me a code" form={form} />
       <PillButton
         label="Continue as a guest"
         variant="outline"

@@ -8,7 +8,7 @@ import PillButton from "../PillButton";
 import SurfaceCard from "../SurfaceCard";
 import InvalidLinkStep from "./InvalidLinkStep";
 import SignInLayout from "./SignInLayout";
-import SignInUnavailableNotice from "./SignInUnavailableNotice";
+import SignInSubmitButton from "./SignInSubmitButton";
 
 /**
  * Submits a link's `credentials` at once if `isRequestedByDevice`. Otherwise it asks first, because a stranger's
@@ -20,14 +20,14 @@ export default function LinkStep({
   onSubmit,
   onClose,
 }) {
-  const { control, submitForm, isSubmitting, isUnavailable } = useSignInForm({
+  const form = useSignInForm({
     schema: linkCredentialsSchema,
     defaultValues: credentials,
     errorFieldName: "linkToken",
     onSubmit,
   });
-  const { errors } = useFormState({ control });
-  const submitLink = useEffectEvent(submitForm);
+  const { errors } = useFormState({ control: form.control });
+  const submitLink = useEffectEvent(form.submitForm);
 
   useEffect(() => {
     if (isRequestedByDevice) {
@@ -54,13 +54,7 @@ export default function LinkStep({
       {!isRequestedByDevice && (
         <NoticeBanner message="The link wasn't asked for on this phone. Only carry on if this is your email address." />
       )}
-      {isUnavailable && <SignInUnavailableNotice />}
-      <PillButton
-        label="Sign in"
-        size="large"
-        isBusy={isSubmitting}
-        onPress={submitForm}
-      />
+      <SignInSubmitButton label="Sign in" form={form} />
       <PillButton
         label="Continue as a guest"
         variant="outline"

@@ -5,11 +5,10 @@ import { useLocalSetting } from "../../lib/contexts/LocalSettingsContext";
 import { useSignInForm } from "../../lib/hooks/useSignInForm";
 import CheckboxField from "../CheckboxField";
 import ControlledField from "../ControlledField";
-import PillButton from "../PillButton";
 import DisplayNameField from "../profile/DisplayNameField";
 import LegalLinks from "./LegalLinks";
 import SignInLayout from "./SignInLayout";
-import SignInUnavailableNotice from "./SignInUnavailableNotice";
+import SignInSubmitButton from "./SignInSubmitButton";
 
 const newProfileSchema = v.object({
   displayName: displayNameSchema,
@@ -19,7 +18,7 @@ const newProfileSchema = v.object({
 
 export default function NewProfileStep({ onSubmit, onClose }) {
   const [guestDisplayName] = useLocalSetting("guestDisplayName");
-  const { control, submitForm, isSubmitting, isUnavailable } = useSignInForm({
+  const form = useSignInForm({
     schema: newProfileSchema,
     defaultValues: {
       displayName: guestDisplayName,
@@ -36,28 +35,22 @@ export default function NewProfileStep({ onSubmit, onClose }) {
       message="Pick a name and you're in."
       onClose={onClose}
     >
-      <DisplayNameField control={control} />
+      <DisplayNameField control={form.control} />
       <View>
         <ControlledField
-          control={control}
+          control={form.control}
           name="isAdult"
           component={CheckboxField}
           label="I am 18 or over"
         />
         <ControlledField
-          control={control}
+          control={form.control}
           name="hasAcceptedTerms"
           component={CheckboxField}
           label="I accept the community rules"
         />
       </View>
-      {isUnavailable && <SignInUnavailableNotice />}
-      <PillButton
-        label="Create account"
-        size="large"
-        isBusy={isSubmitting}
-        onPress={submitForm}
-      />
+      <SignInSubmitButton label="Create account" form={form} />
       <LegalLinks />
     </SignInLayout>
   );

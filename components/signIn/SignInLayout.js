@@ -1,10 +1,15 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { APP_NAME } from "../../functions/domain/deployment";
-import { GRADIENTS, RADII, SPACING } from "../../lib/designTokens";
+import {
+  getTintColor,
+  GRADIENTS,
+  RADII,
+  SPACING,
+} from "../../lib/designTokens";
 import { useThemedStyles } from "../../lib/hooks/useThemedStyles";
 import AppText from "../AppText";
 import BackButton from "../BackButton";
@@ -13,6 +18,7 @@ import FormScrollView from "../FormScrollView";
 import ScreenContainer from "../ScreenContainer";
 
 const SHEET_RADIUS = 28;
+const HERO_HEIGHT_RATIO = 0.25;
 // The distance from the caret to the keyboard, which leaves the error and the submit button visible.
 const CARET_OFFSET = 140;
 
@@ -21,6 +27,7 @@ export default function SignInLayout({ title, message, onClose, children }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const heroHeight = useWindowDimensions().height * HERO_HEIGHT_RATIO;
 
   const header = (
     <View style={[styles.header, { paddingTop: insets.top + SPACING.md }]}>
@@ -45,7 +52,10 @@ export default function SignInLayout({ title, message, onClose, children }) {
         bottomOffset={CARET_OFFSET}
         contentContainerStyle={styles.content}
       >
-        <LinearGradient colors={GRADIENTS.signIn} style={styles.hero}>
+        <LinearGradient
+          colors={GRADIENTS.signIn}
+          style={[styles.hero, { minHeight: heroHeight }]}
+        >
           <View style={styles.circle} />
           <AppText role="heading" variant="hero" color="onPhoto">
             {title}
@@ -72,6 +82,7 @@ function createStyles(palette) {
     closeButton: { backgroundColor: palette.onPhotoFaint },
     content: { gap: 0, padding: 0 },
     hero: {
+      justifyContent: "flex-end",
       gap: SPACING.sm,
       padding: SPACING.xl,
       paddingBottom: SPACING.xxl + SHEET_RADIUS,
@@ -84,7 +95,7 @@ function createStyles(palette) {
       width: 240,
       height: 240,
       borderRadius: RADII.pill,
-      backgroundColor: palette.onPhotoFaint,
+      backgroundColor: getTintColor(GRADIENTS.brand[0]),
     },
     sheet: {
       gap: SPACING.lg,

@@ -11,7 +11,7 @@ export const ACCOUNT_DELETION_SECTIONS = [
     heading: "What stays",
     paragraphs: [
       "Your messages, shown as “Deleted user”, unless you choose to delete them too. Reports you made stay without your name.",
-      "If you are suspended, we keep a scrambled fingerprint of your email address, so the suspension still applies if you sign up again.",
+      "If you are suspended, we keep a scrambled fingerprint of your email address until the suspension ends, so it still applies if you sign up again.",
     ],
   },
 ];
@@ -40,8 +40,8 @@ export const PRIVACY_NOTICE_SECTIONS = [
   {
     heading: "Who can see it",
     paragraphs: [
-      "Anyone signed in can see your name and messages in the resort chat. You appear on an event's list, with your name and picture, only if you allow attendees to contact you. Approved photos and their captions are public, without your name.",
-      "Our editors see photos waiting for approval and anything that is reported, along with who posted it. They can't open your direct messages, though these aren't end-to-end encrypted. Nobody in the app can see your email address or stay dates.",
+      "Anyone signed in can see your name and messages in the resort chat. People you message also see your picture. You appear on an event's list, with your name and picture, only if you allow attendees to contact you. Approved photos and their captions are public, and are shown without your name.",
+      "Our editors see photos waiting for approval and anything that is reported, along with who posted it. They can't open your direct messages, though these aren't end-to-end encrypted. Nobody else in the app can see your email address or stay dates.",
     ],
   },
   {
@@ -54,7 +54,7 @@ export const PRIVACY_NOTICE_SECTIONS = [
   {
     heading: "Who handles it for us",
     paragraphs: [
-      "Google Firebase holds accounts and the database, and Sentry receives crash reports. Our email and file storage providers deliver sign-in emails and hold photos. Apple or Google supplies the map and delivers notifications, which can include a sender's name and the start of their message.",
+      "Google Firebase holds accounts and the database, and Sentry receives crash reports. Our email and file storage providers deliver sign-in emails and hold photos. Apple or Google supplies the map and delivers notifications, which can name a sender or an event but never include a message's text.",
     ],
   },
   ...ACCOUNT_DELETION_SECTIONS,

@@ -5,6 +5,7 @@ import { callHandler } from "../support/callHandler";
 import { writeDocument } from "../support/database";
 import { listInvalidArguments } from "../support/invalidArguments";
 import { createTestAuthUser, createTestUser } from "../support/testData";
+import { putTestUpload } from "../support/testPhotos";
 
 const CALLABLES_BY_NAME = new Map(
   Object.entries(cloudFunctions).filter(
@@ -66,6 +67,10 @@ test.each(CALLABLE_CASES)(
     const unexpectedOutcomes = [];
 
     for (const { description, data } of listInvalidArguments(callableCase)) {
+      // submitPhoto reads the caption only if the upload exists, and a refusal deletes the upload.
+      if (callableCase.name === "submitPhoto") {
+        await putTestUpload(caller, { clientId: callableCase.data.clientId });
+      }
       const { code, reason } = await getOutcome(
         callableCase.name,
         caller,

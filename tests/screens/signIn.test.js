@@ -3,6 +3,7 @@ import { getFirestore } from "firebase-admin/firestore";
 import { MINUTE_MS } from "../../functions/domain/durations";
 import {
   enterSignInCode,
+  requestMailFromOtherPhone,
   requestMailOnScreen,
   signInWithCode,
   submitEmail,
@@ -17,7 +18,7 @@ import { waitForSignInCode } from "../support/mailInbox";
 import { renderApp } from "../support/renderApp";
 import { advanceClock } from "../support/testClock";
 import { createTestEmail, createTestUser } from "../support/testData";
-import { getIncorrectCode, requestSignInMail } from "../support/testSignIn";
+import { getIncorrectCode } from "../support/testSignIn";
 import { pressButton } from "../support/userActions";
 
 const GUEST_STAY = { stayStart: "2099-07-09", stayEnd: "2099-07-16" };
@@ -100,7 +101,7 @@ test("refuses an expired code, then accepts a resent one", async () => {
 test("offers the code field when the address was mailed a moment ago", async () => {
   const user = await createTestUser();
   await openSignIn();
-  const { code } = await requestSignInMail(user.email);
+  const { code } = await requestMailFromOtherPhone(user.email);
 
   await submitEmail(user.email);
   await screen.findByText(`Use the latest one we sent to ${user.email}`);
@@ -136,19 +137,22 @@ test("says that it can't sign in while offline, and sends the mail on a retry", 
   expect(await screen.findByLabelText("Sign-in code")).toBeOnTheScreen();
 });
 
-test("accepts the same code on a retry after a lost connection", async () => {
-  const user = await createTestUser();
-  const app = await openSignIn();
-  const { code } = await requestMailOnScreen(user.email);
-  await app.disconnect();
-  await enterSignInCode(code);
-  await screen.findByText("Can't sign in right now");
+test.each(["functions", "auth"])(
+  "accepts the same code on a retry after %s was unreachable",
+  async (serviceName) => {
+    const user = await createTestUser();
+    const app = await openSignIn();
+    const { code } = await requestMailOnScreen(user.email);
+    app.connection.proxies[serviceName].disconnect();
+    await enterSignInCode(code);
+    await screen.findByText("Can't sign in right now");
 
-  await app.reconnect();
-  await pressButton("Sign in");
+    await app.reconnect();
+    await pressButton("Sign in");
 
-  expect(await findSignOutButton()).toBeOnTheScreen();
-});
+    expect(await findSignOutButton()).toBeOnTheScreen();
+  },
+);
 
 test("resumes at the code step after a restart", async () => {
   const user = await createTestUser();
@@ -241,7 +245,7 @@ describe("a first sign-in", () => {
 
     await pressButton("Community rules");
     await screen.findByText("Adults only");
-    await pressButton("Back");
+    await pressButton("Done");
 
     expect(await screen.findByLabelText("Display name")).toHaveDisplayValue(
       "Maria",

@@ -1,26 +1,27 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import {
+  requestMailFromOtherPhone,
   requestMailOnScreen,
   signOutOnScreen,
   submitNewProfile,
 } from "../support/accountActions";
 import { readCollection } from "../support/database";
+import { emitIncomingUrl } from "../support/mocks/expo-linking";
 import { renderApp } from "../support/renderApp";
 import {
   createTestEmail,
   createTestEvent,
   createTestUser,
 } from "../support/testData";
-import { requestSignInMail } from "../support/testSignIn";
 import { pressButton } from "../support/userActions";
 
 function getLinkPath({ linkQuery }) {
   return `/sign-in-link?${linkQuery}`;
 }
 
-/** Returns the URL that the system passes to the app, which the router parses differently from a path. */
-function getDeepLinkUrl(mail) {
-  return `glendi:/${getLinkPath(mail)}`;
+/** Delivers the link as the system does to a running app. The router parses this differently from a path. */
+function openDeepLink(mail) {
+  return act(async () => emitIncomingUrl(`glendi:/${getLinkPath(mail)}`));
 }
 
 /** Taps "I'm going" as a guest, and requests a mail for an existing account. */
@@ -35,7 +36,7 @@ async function startSignInFromEvent() {
 test("completes the action when the link opens over the code step", async () => {
   const { app, mail } = await startSignInFromEvent();
 
-  await app.navigate(getLinkPath(mail));
+  await openDeepLink(mail);
 
   expect(
     await screen.findByRole("button", { name: "You're going" }),
@@ -47,7 +48,7 @@ test("completes the action when the link opens over the code step", async () => 
 test("completes the action when the link starts the app", async () => {
   const { app, mail } = await startSignInFromEvent();
 
-  await app.restart({ location: getDeepLinkUrl(mail) });
+  await app.restart({ location: getLinkPath(mail) });
 
   expect(
     await screen.findByRole("button", { name: "You're going" }),
@@ -64,7 +65,7 @@ test.each([
     await leaveSignIn(app);
     await screen.findByRole("button", { name: "I'm going" });
 
-    await app.navigate(getLinkPath(mail));
+    await openDeepLink(mail);
 
     await waitFor(() => expect(app.getPathname()).toBe("/"));
     expect(await readCollection("attendance")).toEqual([]);
@@ -73,7 +74,9 @@ test.each([
 
 test("shows the address and waits for confirmation if another phone requested the link", async () => {
   const email = createTestEmail();
-  await renderApp({ location: getDeepLinkUrl(await requestSignInMail(email)) });
+  await renderApp({
+    location: getLinkPath(await requestMailFromOtherPhone(email)),
+  });
   await screen.findByText("Is this you?");
   expect(screen.getByText(email)).toBeOnTheScreen();
 
@@ -87,10 +90,10 @@ describe("on a first launch", () => {
   let app;
 
   beforeEach(async () => {
-    const mail = await requestSignInMail(createTestEmail());
+    const mail = await requestMailFromOtherPhone(createTestEmail());
     app = await renderApp({
       isFirstLaunch: true,
-      location: getDeepLinkUrl(mail),
+      location: getLinkPath(mail),
     });
   });
 
@@ -128,7 +131,7 @@ test.each([
     expiresAt: Date.now() + 600_000,
   };
   await renderApp({
-    location: getDeepLinkUrl({ linkQuery }),
+    location: getLinkPath({ linkQuery }),
     localSettings: { requestedSignIn },
   });
   await screen.findByText(expectedMessage);
@@ -145,7 +148,7 @@ test("keeps the open session when another account's link is opened", async () =>
 
   await renderApp({
     user,
-    location: getDeepLinkUrl(await requestSignInMail(createTestEmail())),
+    location: getLinkPath(await requestMailFromOtherPhone(createTestEmail())),
   });
 
   await screen.findByText("You're signed in");

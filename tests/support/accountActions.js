@@ -1,8 +1,9 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
-import { readMailMessages } from "./mailInbox";
+import { requestSignInCode } from "../../lib/api/signIn";
+import { waitForMailMessage } from "./mailInbox";
+import { createTestClient } from "./testClient";
 import { parseSignInMail } from "./testSignIn";
 import { pressButton } from "./userActions";
-import { waitUntil } from "./waitUntil";
 
 export async function submitEmail(email) {
   await fireEvent.changeText(
@@ -16,9 +17,13 @@ export async function submitEmail(email) {
 export async function requestMailOnScreen(email) {
   await submitEmail(email);
   await screen.findByText("Check your email");
-  return parseSignInMail(
-    await waitUntil(async () => (await readMailMessages(email)).at(-1) ?? null),
-  );
+  return parseSignInMail(await waitForMailMessage(email));
+}
+
+export async function requestMailFromOtherPhone(email) {
+  const { firebase } = await createTestClient(null);
+  await requestSignInCode(firebase, email);
+  return parseSignInMail(await waitForMailMessage(email));
 }
 
 export async function enterSignInCode(code) {

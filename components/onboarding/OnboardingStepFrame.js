@@ -10,7 +10,7 @@ import ScreenContainer from "../ScreenContainer";
 const STEP_NUMBERS = [1, 2];
 
 /** The frame of each onboarding step. `children` follow `illustration`, `title` and `message`. */
-export default function OnboardingLayout({
+export default function OnboardingStepFrame({
   stepNumber,
   illustration,
   title,
