@@ -1,5 +1,5 @@
 import { readdirSync } from "node:fs";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { getAuth } from "firebase-admin/auth";
 import { buildSeed } from "../../dev/backend/seed/buildSeed";
 import { buildEventSchedule } from "../../dev/backend/seed/eventSchedule";

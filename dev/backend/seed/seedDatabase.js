@@ -5,7 +5,9 @@ import { buildSeed } from "./buildSeed.js";
 
 const MAX_BATCH_SIZE = 500;
 
-async function importAuthUsers(users) {
+async function replaceAuthUsers(users) {
+  // The Auth emulator refuses to import a uid that exists.
+  await getAuth().deleteUsers(users.map(({ userId }) => userId));
   const { errors } = await getAuth().importUsers(
     users.map(({ userId, email }) => ({
       uid: userId,
@@ -41,6 +43,6 @@ async function writeDocuments(documents) {
 /** Writes a season dated from `nowMs` through the default firebase-admin app. */
 export async function seedDatabase({ mediaBaseUrl, nowMs }) {
   const { users, documents } = buildSeed({ mediaBaseUrl, nowMs });
-  await importAuthUsers(users);
+  await replaceAuthUsers(users);
   await writeDocuments(documents);
 }
