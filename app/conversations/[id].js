@@ -9,15 +9,12 @@ import ScreenHeader from "../../components/ScreenHeader";
 import { isDirectConversationMember } from "../../functions/domain/chat";
 import { ROOM_CONVERSATION_ID } from "../../functions/domain/conversationId";
 import { displayNameSchema } from "../../functions/domain/profile";
-import { getAppSetting } from "../../lib/appSettings";
+import { useServices } from "../../lib/contexts/ServicesContext";
 import { useSession } from "../../lib/contexts/SessionContext";
 
 /** An attendee row passes these `params`, but so can any link, so `avatarUrl` must be on the media host. */
-function parseInitialProfile(params) {
-  const avatarUrlSchema = v.pipe(
-    v.string(),
-    v.startsWith(`${getAppSetting("mediaBaseUrl")}/`),
-  );
+function parseInitialProfile(params, mediaBaseUrl) {
+  const avatarUrlSchema = v.pipe(v.string(), v.startsWith(`${mediaBaseUrl}/`));
   const result = v.safeParse(
     v.object({
       displayName: displayNameSchema,
@@ -31,6 +28,7 @@ function parseInitialProfile(params) {
 export default function ConversationScreen() {
   const { id: conversationId, ...profileParams } = useLocalSearchParams();
   const { isSignedIn, userId } = useSession();
+  const { mediaBaseUrl } = useServices();
 
   if (isSignedIn && conversationId === ROOM_CONVERSATION_ID) {
     return <RoomConversation key={userId} />;
@@ -40,7 +38,7 @@ export default function ConversationScreen() {
       <DirectConversation
         key={`${conversationId}_${userId}`}
         conversationId={conversationId}
-        initialProfile={parseInitialProfile(profileParams)}
+        initialProfile={parseInitialProfile(profileParams, mediaBaseUrl)}
       />
     );
   }

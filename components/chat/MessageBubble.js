@@ -78,7 +78,9 @@ export default function MessageBubble({
         name: action.value,
         label: action.label,
       }))}
-      onAccessibilityAction={(event) => onAction(event.nativeEvent.actionName)}
+      onAccessibilityAction={(event) => {
+        onAction(event.nativeEvent.actionName);
+      }}
       delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={onLongPress}
       style={bubbleStyle}

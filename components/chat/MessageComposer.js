@@ -80,7 +80,7 @@ export default function MessageComposer({ draft, onDraftChange, onSend }) {
         <RoundIconButton
           icon="send"
           label="Send"
-          variant={draft ? "primary" : "control"}
+          variant="primary"
           isDisabled={!draft}
           onPress={handleSendPress}
         />

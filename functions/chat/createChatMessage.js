@@ -84,21 +84,27 @@ async function storeMessage(message) {
   await batch.commit();
 }
 
-/** Stores a message under its `clientId`, with one read request and one commit. */
-export const createChatMessage = onCall(async (request) => {
-  const senderId = requireAuthUserId(request);
-  const { conversationId, clientId, body } = parseArguments(
-    argumentsSchema,
-    request.data,
-  );
-  if (isDirectConversationId(conversationId)) {
-    assertDirectConversationMember(conversationId, senderId);
-  }
-  const message = {
-    conversationId,
-    clientId,
-    senderId,
-    body: parseMessageBody(body),
-  };
-  await retryOnConflict(() => storeMessage(message));
-});
+/**
+ * Stores a message under its `clientId`, with one read request and one commit.
+ * One instance stays warm, because a cold start alone can exceed the 3-second delivery limit.
+ */
+export const createChatMessage = onCall(
+  { minInstances: 1 },
+  async (request) => {
+    const senderId = requireAuthUserId(request);
+    const { conversationId, clientId, body } = parseArguments(
+      argumentsSchema,
+      request.data,
+    );
+    if (isDirectConversationId(conversationId)) {
+      assertDirectConversationMember(conversationId, senderId);
+    }
+    const message = {
+      conversationId,
+      clientId,
+      senderId,
+      body: parseMessageBody(body),
+    };
+    await retryOnConflict(() => storeMessage(message));
+  },
+);

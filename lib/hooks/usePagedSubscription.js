@@ -5,9 +5,19 @@ import { useCachedSubscription } from "./useCachedSubscription";
  * Returns the first documents of the live query `subscribe(limitCount, observer)`. The first
  * `pageSize` are stored for offline use. `documents` always comes from a single snapshot, so it has
  * no gap. `loadMore` doubles `limitCount`, which keeps the total reads under twice the documents loaded.
+ * Callers with the same `cacheKey` and `limitCount` share a listener.
  */
-export function usePagedSubscription(cacheKey, pageSize, subscribe) {
-  const [lastExtension, setLastExtension] = useState(null);
+export function usePagedSubscription(
+  cacheKey,
+  pageSize,
+  subscribe,
+  { initialLimitCount = pageSize } = {},
+) {
+  const [lastExtension, setLastExtension] = useState(
+    initialLimitCount > pageSize
+      ? { cacheKey, limitCount: initialLimitCount }
+      : null,
+  );
   const extension = lastExtension?.cacheKey === cacheKey ? lastExtension : null;
   const limitCount = extension?.limitCount ?? pageSize;
 
@@ -15,7 +25,7 @@ export function usePagedSubscription(cacheKey, pageSize, subscribe) {
     subscribe(pageSize, observer),
   );
   const extendedList = useCachedSubscription(
-    extension && `${cacheKey}/limit-${limitCount}`,
+    cacheKey && extension && `${cacheKey}/limit-${limitCount}`,
     (observer) => subscribe(limitCount, observer),
     { isPersisted: false },
   );
@@ -37,6 +47,7 @@ export function usePagedSubscription(cacheKey, pageSize, subscribe) {
 
   return {
     documents,
+    limitCount,
     isLoading: firstPage.isLoading,
     isOffline: firstPage.isOffline,
     syncedAt: firstPage.syncedAt,

@@ -7,6 +7,7 @@ import {
 } from "../support/chatData";
 import { readDocument, updateDocument } from "../support/database";
 import { createTestEvent } from "../support/testData";
+import { captureTriggerEvent } from "../support/triggerEvents";
 import { waitUntil } from "../support/waitUntil";
 
 let ana;
@@ -20,11 +21,9 @@ beforeEach(async () => {
 });
 
 /** Updates Ana's profile and returns the trigger's event, so that a test can deliver it again. */
-async function updateProfile(fields) {
-  const reference = getFirestore().doc(`users/${ana.id}`);
-  const before = await reference.get();
-  await reference.update(fields);
-  return { data: { before, after: await reference.get() } };
+function updateProfile(fields) {
+  const path = `users/${ana.id}`;
+  return captureTriggerEvent(path, () => updateDocument(path, fields));
 }
 
 async function readMemberProfile() {

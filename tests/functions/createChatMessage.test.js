@@ -187,7 +187,7 @@ describe("clientId", () => {
 });
 
 describe("the rate limit", () => {
-  const START_MS = Date.parse("2027-07-09T20:00:00Z");
+  const START_MS = Date.now();
 
   // A fixed clock keeps every send inside one window on a slow machine.
   beforeEach(() => {

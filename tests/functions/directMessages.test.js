@@ -1,4 +1,5 @@
 import { markConversationRead } from "../../functions/chat/markConversationRead";
+import { getRateLimitReference } from "../../functions/common/rateLimits";
 import { callHandler } from "../support/callHandler";
 import {
   createTestBlock,
@@ -116,17 +117,16 @@ describe("contact refusals", () => {
 });
 
 describe("unanswered messages", () => {
-  /** Advances the clock past the rate limit's window after each message. */
-  async function sendSpacedMessages({ messageCount }) {
+  /** Deletes the rate limit after each message, so that only the limit under test applies. */
+  async function sendMessagesToBen({ messageCount }) {
     for (let index = 0; index < messageCount; index += 1) {
       await sendDirectMessage(ana, ben);
-      const nextMs = Date.now() + 10_000;
-      jest.spyOn(Date, "now").mockReturnValue(nextMs);
+      await getRateLimitReference(`messages_${ana.id}`).delete();
     }
   }
 
   test("refuses the 11th", async () => {
-    await sendSpacedMessages({ messageCount: 10 });
+    await sendMessagesToBen({ messageCount: 10 });
 
     await expect(sendDirectMessage(ana, ben)).rejects.toMatchObject({
       details: { reason: "awaiting-reply" },
@@ -134,7 +134,7 @@ describe("unanswered messages", () => {
   });
 
   test("stores exactly 10 when the last ones are sent in parallel", async () => {
-    await sendSpacedMessages({ messageCount: 8 });
+    await sendMessagesToBen({ messageCount: 8 });
 
     await Promise.allSettled(
       Array.from({ length: 5 }, () => sendDirectMessage(ana, ben)),
@@ -146,7 +146,7 @@ describe("unanswered messages", () => {
   test("has no limit once the recipient has replied", async () => {
     await sendDirectMessage(ben, ana);
 
-    await sendSpacedMessages({ messageCount: 11 });
+    await sendMessagesToBen({ messageCount: 11 });
 
     expect(await readMessageBodies(conversationId)).toHaveLength(12);
   });
