@@ -1,9 +1,11 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm } from "react-hook-form";
+import { StyleSheet } from "react-native";
 import * as v from "valibot";
 import { termsTextSchema } from "../../functions/domain/blockedTerms";
 import { addBlockedTerms } from "../../lib/api/moderation";
 import { useServices } from "../../lib/contexts/ServicesContext";
+import { SPACING } from "../../lib/designTokens";
 import { useServerAction } from "../../lib/hooks/useServerAction";
 import ControlledField from "../ControlledField";
 import PillButton from "../PillButton";
@@ -43,7 +45,8 @@ export default function BlockedTermForm() {
       name="termsText"
       component={TextField}
       label="Word or phrase"
-      hint="Whole words match, in any case or accents. Separate several with commas."
+      hint="Whole words only. Separate terms with commas."
+      style={styles.field}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="done"
@@ -59,3 +62,5 @@ export default function BlockedTermForm() {
     />
   );
 }
+
+const styles = StyleSheet.create({ field: { marginTop: SPACING.sm } });

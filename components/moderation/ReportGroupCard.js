@@ -5,7 +5,6 @@ import {
   REMOVAL_TEXTS,
   REPORT_REASON_OPTIONS,
 } from "../../lib/moderation/reportLabels";
-import MetadataLine from "../MetadataLine";
 import StatusPill from "../StatusPill";
 import ModerationCard from "./ModerationCard";
 import ReportedMessage from "./ReportedMessage";
@@ -77,15 +76,10 @@ export default function ReportGroupCard({ group, profile, onProfileChange }) {
       onProfileChange={onProfileChange}
       actions={actions}
     >
-      {targetType === "message" && <ReportedMessage group={group} />}
-      {targetType === "photo" && <ReportedPhoto photoId={group.photoId} />}
-      {targetType === "user" && (
-        <MetadataLine icon="person-outline" text="This person was reported" />
-      )}
-      {targetType === "user" && profile && (
-        <ReportedProfile profile={profile} onProfileChange={onProfileChange} />
-      )}
       <View style={styles.reasons}>
+        {targetType === "user" && (
+          <StatusPill icon="person" tone="neutral" label="Person reported" />
+        )}
         {group.reasonCounts.map((reasonCount) => (
           <StatusPill
             key={reasonCount.reason}
@@ -95,6 +89,11 @@ export default function ReportGroupCard({ group, profile, onProfileChange }) {
           />
         ))}
       </View>
+      {targetType === "message" && <ReportedMessage group={group} />}
+      {targetType === "photo" && <ReportedPhoto photoId={group.photoId} />}
+      {targetType === "user" && profile && (
+        <ReportedProfile profile={profile} onProfileChange={onProfileChange} />
+      )}
     </ModerationCard>
   );
 }

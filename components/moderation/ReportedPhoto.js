@@ -5,8 +5,8 @@ import { RADII } from "../../lib/designTokens";
 import { useFetchedValue } from "../../lib/hooks/useFetchedValue";
 import AppText from "../AppText";
 import MetadataLine from "../MetadataLine";
-import RemoteImage from "../RemoteImage";
 import SkeletonBlock from "../SkeletonBlock";
+import ExpandableImage from "./ExpandableImage";
 
 export default function ReportedPhoto({ photoId }) {
   const { firebase, mediaStore } = useServices();
@@ -15,7 +15,7 @@ export default function ReportedPhoto({ photoId }) {
   );
 
   if (photo === undefined) {
-    return <SkeletonBlock style={styles.image} />;
+    return <SkeletonBlock style={styles.skeleton} />;
   }
   if (photo === null) {
     return (
@@ -27,11 +27,9 @@ export default function ReportedPhoto({ photoId }) {
   }
   return (
     <>
-      <RemoteImage
-        uri={mediaStore.urlFor(photo.objectKey)}
+      <ExpandableImage
+        imageUrl={mediaStore.urlFor(photo.objectKey)}
         label="Reported photo"
-        contentFit="contain"
-        style={styles.image}
       />
       {Boolean(photo.caption) && <AppText>{photo.caption}</AppText>}
     </>
@@ -39,5 +37,5 @@ export default function ReportedPhoto({ photoId }) {
 }
 
 const styles = StyleSheet.create({
-  image: { height: 240, borderRadius: RADII.card },
+  skeleton: { aspectRatio: 4 / 3, borderRadius: RADII.card },
 });

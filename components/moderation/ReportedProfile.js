@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { RESET_DISPLAY_NAME } from "../../functions/domain/reports";
 import { resetUserProfile } from "../../lib/api/moderation";
 import { useServices } from "../../lib/contexts/ServicesContext";
-import { RADII, SPACING } from "../../lib/designTokens";
-import RemoteImage from "../RemoteImage";
+import { SPACING } from "../../lib/designTokens";
+import ExpandableImage from "./ExpandableImage";
 import ServerActionButton from "./ServerActionButton";
 
 const NAME_RESET_BUTTON = {
@@ -43,11 +43,7 @@ export default function ReportedProfile({ profile, onProfileChange }) {
   return (
     <>
       {profile.avatarUrl && (
-        <RemoteImage
-          uri={profile.avatarUrl}
-          label="Profile photo"
-          style={styles.avatar}
-        />
+        <ExpandableImage imageUrl={profile.avatarUrl} label="Profile photo" />
       )}
       <View style={styles.buttons}>
         <ServerActionButton
@@ -70,6 +66,5 @@ export default function ReportedProfile({ profile, onProfileChange }) {
 }
 
 const styles = StyleSheet.create({
-  avatar: { width: 160, height: 160, borderRadius: RADII.card },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
 });

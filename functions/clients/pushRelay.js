@@ -1,6 +1,7 @@
 // A client of Gorush's `POST /api/push`.
 import * as logger from "firebase-functions/logger";
 import { getSetting } from "../common/settings.js";
+import { splitIntoChunks } from "../domain/chunks.js";
 import { APP_BUNDLE_ID } from "../domain/deployment.js";
 
 const MAX_NOTIFICATIONS_PER_REQUEST = 100;
@@ -82,18 +83,10 @@ async function postNotifications(notifications) {
  */
 export async function sendPushes(pushes) {
   const notifications = pushes.map(buildNotification);
-  const requests = [];
-  for (
-    let offset = 0;
-    offset < notifications.length;
-    offset += MAX_NOTIFICATIONS_PER_REQUEST
-  ) {
-    requests.push(
-      postNotifications(
-        notifications.slice(offset, offset + MAX_NOTIFICATIONS_PER_REQUEST),
-      ),
-    );
-  }
+  const requests = splitIntoChunks(
+    notifications,
+    MAX_NOTIFICATIONS_PER_REQUEST,
+  ).map(postNotifications);
   const logs = (await Promise.all(requests)).flat();
 
   const unregisteredTokens = new Set();

@@ -23,8 +23,9 @@ export const sendDirectMessagePush = onDocumentWritten(
       return;
     }
     const senderId = conversation.lastMessageSenderId;
-    const senderName = conversation.memberProfiles[senderId]?.displayName;
-    if (!senderName) {
+    const senderDisplayName =
+      conversation.memberProfiles[senderId]?.displayName;
+    if (!senderDisplayName) {
       return;
     }
 
@@ -35,7 +36,7 @@ export const sendDirectMessagePush = onDocumentWritten(
         ),
         // The text is omitted: a push passes through third parties and appears on the lock screen.
         alert: {
-          title: senderName,
+          title: senderDisplayName,
           body: "Sent you a message",
           channelId: ANDROID_CHANNEL_ID.messages,
           collapseId: senderId,

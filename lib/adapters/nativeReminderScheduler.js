@@ -22,6 +22,7 @@ async function createAndroidChannels() {
   for (const { id, name } of ANDROID_CHANNELS) {
     await Notifications.setNotificationChannelAsync(id, {
       name,
+      // eslint-disable-next-line import/namespace -- The rule misses an export that follows a comment on its line.
       importance: Notifications.AndroidImportance.HIGH,
     });
   }

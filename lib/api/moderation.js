@@ -9,6 +9,7 @@ import {
   where,
 } from "firebase/firestore";
 import { BLOCKED_TERMS_PATH } from "../../functions/domain/blockedTerms";
+import { splitIntoChunks } from "../../functions/domain/chunks";
 import { MAX_PROFILES_PER_REQUEST } from "../../functions/domain/reports";
 import { callFunction } from "./callFunction";
 import {
@@ -58,18 +59,9 @@ export async function fetchReportedPhoto({ firestore }, photoId) {
 }
 
 export async function fetchUserProfiles(firebase, userIds) {
-  const requests = [];
-  for (
-    let offset = 0;
-    offset < userIds.length;
-    offset += MAX_PROFILES_PER_REQUEST
-  ) {
-    requests.push(
-      callFunction(firebase, "getUserProfiles", {
-        userIds: userIds.slice(offset, offset + MAX_PROFILES_PER_REQUEST),
-      }),
-    );
-  }
+  const requests = splitIntoChunks(userIds, MAX_PROFILES_PER_REQUEST).map(
+    (chunk) => callFunction(firebase, "getUserProfiles", { userIds: chunk }),
+  );
   return (await Promise.all(requests)).flatMap((result) => result.profiles);
 }
 

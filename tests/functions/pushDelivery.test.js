@@ -82,8 +82,8 @@ describe("sendNewReportPush", () => {
   });
 
   test("sends no second push for 15 minutes", async () => {
-    const editor = await createPushRecipient({ role: "editor" });
     const startMs = Date.now();
+    const editor = await createPushRecipient({ role: "editor" });
     await runReportTrigger();
     await waitForPushes(editor.pushToken);
 
