@@ -36,7 +36,10 @@ export function useMusicPlayer() {
   return use(PlaybackContext);
 }
 
-/** Returns one field of the player's state, and re-renders only when that field changes. */
+/**
+ * Returns one field of the player's state, and re-renders only when that field changes.
+ * Returns undefined outside PlaybackProvider, as on the render error screen.
+ */
 export function usePlaybackField(fieldName) {
-  return useStoreState(useMusicPlayer().store, (state) => state[fieldName]);
+  return useStoreState(useMusicPlayer()?.store, (state) => state[fieldName]);
 }
