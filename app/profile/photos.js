@@ -5,7 +5,7 @@ export default function OwnPhotosScreen() {
   return (
     <PhotoGridScreen
       title="My photos"
-      subtitle="Open a photo to delete it"
+      subtitle="Everything you've added"
       emptyMessage="Photos that you add to the gallery appear here."
       feed={useOwnPhotoFeed()}
       feedName="own"

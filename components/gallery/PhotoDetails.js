@@ -12,6 +12,16 @@ import PillButton from "../PillButton";
 import StatusPill from "../StatusPill";
 import PhotoUploadSheet from "./PhotoUploadSheet";
 
+const SHORT_CAPTION_LENGTH = 60;
+
+function DetailLine({ text }) {
+  return (
+    <AppText variant="detail" color="onPhotoDetail" align="center">
+      {text}
+    </AppText>
+  );
+}
+
 function FailedUploadAction({ photo, onReplace }) {
   const { uri } = getPhotoUris(useServices(), photo);
   const outbox = useOutbox("uploads");
@@ -69,16 +79,25 @@ export default function PhotoDetails({ photo, onReplace }) {
           style={styles.pill}
         />
       )}
+      {status && <DetailLine text={status.message} />}
+      {photo.status === "failed" && (
+        <FailedUploadAction photo={photo} onReplace={onReplace} />
+      )}
       {Boolean(photo.caption) && (
-        <AppText variant="figure" color="onPhoto" align="center">
+        <AppText
+          variant={
+            photo.caption.length > SHORT_CAPTION_LENGTH ? "bodyBold" : "figure"
+          }
+          color="onPhoto"
+          align="center"
+        >
           {photo.caption}
         </AppText>
       )}
-      <AppText variant="detail" color="onPhotoDetail" align="center">
-        {status?.message ?? `Added ${formatRecentTime(photo.createdAt, nowMs)}`}
-      </AppText>
-      {photo.status === "failed" && (
-        <FailedUploadAction photo={photo} onReplace={onReplace} />
+      {!status && (
+        <DetailLine
+          text={`Added ${formatRecentTime(photo.createdAt, nowMs)}`}
+        />
       )}
     </ScrollView>
   );

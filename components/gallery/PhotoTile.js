@@ -37,7 +37,7 @@ function PhotoTile({ photo, feedName, limitCount, style }) {
         {status && (
           <StatusPill
             label={status.label}
-            icon={status.icon}
+
             tone={status.tone}
             style={styles.pill}
           />

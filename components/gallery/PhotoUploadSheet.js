@@ -111,7 +111,7 @@ export default function PhotoUploadSheet({
       <MetadataLine
         icon="shield-checkmark"
         numberOfLines={4}
-        text="We check every photo before it appears, and remove its location. Ask anyone in it first."
+        text="We check every photo before it appears, and remove its location."
       />
     </BottomSheet>
   );

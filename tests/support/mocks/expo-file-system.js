@@ -78,11 +78,11 @@ export class File {
     const body = readContent(this.uri);
     const totalBytes = body.length;
     onProgress?.({ bytesSent: totalBytes / 2, totalBytes });
-    const response = await sendUploadRequest(url, {
-      method: httpMethod,
-      headers,
-      body,
-    });
+    const response = await sendUploadRequest(
+      url,
+      { method: httpMethod, headers, body },
+      signal,
+    );
     if (signal?.aborted) throw new Error("The operation was aborted.");
     onProgress?.({ bytesSent: totalBytes, totalBytes });
     return { status: response.status, body: await response.text() };
