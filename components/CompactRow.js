@@ -21,6 +21,7 @@ export default function CompactRow({
   imageSize = 72,
   leading,
   trailing,
+  hasChevron = true,
   onPress,
   style,
   children,
@@ -54,7 +55,7 @@ export default function CompactRow({
           style={styles.content}
         >
           {rowContent}
-          {!trailing && (
+          {hasChevron && !trailing && (
             <AppIcon name="chevron-forward" size={16} color="secondaryText" />
           )}
         </PressableControl>

@@ -49,7 +49,7 @@ export default function EventDetailScreen() {
     <DetailLayout
       title={event.title}
       imageUrl={getEventImageUrl(event, venue)}
-      fallbackIcon="calendar-outline"
+
       pills={
         <>
           <EventPhasePill phase={getEventPhase(event, nowMs)} />

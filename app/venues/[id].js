@@ -43,7 +43,7 @@ export default function VenueDetailScreen() {
     <DetailLayout
       title={venue.name}
       imageUrl={venue.imageUrls[0]}
-      fallbackIcon={category.icon}
+
       pills={venue.featured && <FeaturedPill />}
       caption={
         <MetadataLine

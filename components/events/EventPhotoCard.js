@@ -31,7 +31,7 @@ export default function EventPhotoCard({ event, isHero = false, style }) {
         pillProps,
       )}
       imageUrl={getEventImageUrl(event, venue)}
-      fallbackIcon="calendar-outline"
+
       minHeight={isHero ? 320 : 240}
       pills={<EventPills {...pillProps} countTone="overPhoto" />}
       onPress={() => router.push(`/events/${event.id}`)}

@@ -31,6 +31,7 @@ function EventRow({
       )}
       imageUrl={getEventImageUrl(event, venue)}
       fallbackIcon="calendar-outline"
+      hasChevron={false}
       imageSize={showsVenue ? 88 : 72}
       onPress={() => router.push(`/events/${event.id}`)}
       style={style}

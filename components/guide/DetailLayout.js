@@ -16,8 +16,10 @@ import PhotoCaption from "../PhotoCaption";
 import RemoteImage from "../RemoteImage";
 import ScreenContainer from "../ScreenContainer";
 import ScreenHeader from "../ScreenHeader";
+import BrandGradient from "./BrandGradient";
 
 const MAX_PHOTO_HEIGHT = 400;
+const MAX_HERO_TITLE_LENGTH = 40;
 const HEADER_HEIGHT = 64;
 const CAPTION_HEIGHT = 130;
 const CONTENT_OVERLAP = 22;
@@ -29,7 +31,6 @@ const CONTENT_OVERLAP = 22;
 export default function DetailLayout({
   title,
   imageUrl,
-  fallbackIcon,
   pills,
   caption,
   footer,
@@ -66,7 +67,7 @@ export default function DetailLayout({
       <ScrollView onScroll={handleScroll} scrollEventThrottle={32}>
         <RemoteImage
           uri={imageUrl}
-          fallbackIcon={fallbackIcon}
+          fallback={<BrandGradient />}
           style={{ minHeight: photoHeight }}
         >
           <LinearGradient
@@ -77,7 +78,7 @@ export default function DetailLayout({
             <View style={styles.pills}>{pills}</View>
             <AppText
               role="heading"
-              variant="hero"
+              variant={title.length > MAX_HERO_TITLE_LENGTH ? "title" : "hero"}
               color="onPhoto"
               maxFontSizeMultiplier={1.3}
             >

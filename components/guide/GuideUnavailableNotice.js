@@ -6,7 +6,7 @@ export default function GuideUnavailableNotice() {
     <EmptyListNotice
       icon="cloud-download-outline"
       title="The guide isn't on this phone yet"
-      message="Connect once, and after that it works with no signal."
+      message="It downloads by itself as soon as the signal allows, and after that it works offline."
     />
   );
 }

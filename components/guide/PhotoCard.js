@@ -3,11 +3,11 @@ import { RADII, SPACING } from "../../lib/designTokens";
 import PhotoCaption from "../PhotoCaption";
 import PressableControl from "../PressableControl";
 import RemoteImage from "../RemoteImage";
+import BrandGradient from "./BrandGradient";
 
 /** A pressable photo, with `pills` along its top and `children` as its caption. */
 export default function PhotoCard({
   imageUrl,
-  fallbackIcon,
   minHeight,
   pills,
   captionStyle,
@@ -18,7 +18,7 @@ export default function PhotoCard({
     <PressableControl {...controlProps}>
       <RemoteImage
         uri={imageUrl}
-        fallbackIcon={fallbackIcon}
+        fallback={<BrandGradient />}
         style={[styles.photo, { minHeight }]}
       >
         <View style={styles.pills}>{pills}</View>

@@ -16,7 +16,7 @@ function FeaturedVenueCard({ venue, distanceText, isCompact = false, style }) {
       label={venue.name}
       aria-valuetext={`Featured, ${summaryText}`}
       imageUrl={venue.imageUrls[0]}
-      fallbackIcon={icon}
+
       minHeight={isCompact ? 175 : 216}
       pills={!isCompact && <FeaturedPill />}
       onPress={() => router.push(`/venues/${venue.id}`)}

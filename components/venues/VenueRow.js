@@ -14,6 +14,7 @@ function VenueRow({ venue, distanceText, style }) {
       title={venue.name}
       valueText={summaryText}
       imageUrl={venue.imageUrls[0]}
+      hasChevron={false}
       fallbackIcon={category.icon}
       onPress={() => router.push(`/venues/${venue.id}`)}
       style={style}
@@ -23,7 +24,13 @@ function VenueRow({ venue, distanceText, style }) {
         iconColor={category.color}
         text={summaryText}
       />
-      {venue.hours && <MetadataLine icon="time-outline" text={venue.hours} />}
+      {venue.hours && (
+        <MetadataLine
+          icon="time-outline"
+          text={venue.hours}
+          numberOfLines={2}
+        />
+      )}
     </CompactRow>
   );
 }

@@ -1,21 +1,35 @@
-import { getNightDate } from "../../functions/domain/resortTime";
+import { DAY_MS } from "../../functions/domain/durations";
+import {
+  getNightDate,
+  getResortDate,
+  getResortEpochMs,
+} from "../../functions/domain/resortTime";
 import { hasEventEnded } from "./eventStatus";
 
 /** An event that is still running from an earlier night is listed under the current night. */
-function getListedNightDate(event, nowMs) {
-  return getNightDate(
-    hasEventEnded(event, nowMs)
-      ? event.startsAt
-      : Math.max(event.startsAt, nowMs),
-  );
+function getListedTimeMs(event, nowMs) {
+  return event.startsAt < nowMs && !hasEventEnded(event, nowMs)
+    ? nowMs
+    : event.startsAt;
 }
 
-/** Returns `[{ nightDate, events }]`. `sortedEvents` are in start order, and either all have ended or none has. */
+function getNightEndMs(nightDate) {
+  const nextDate = getResortDate(getResortEpochMs(nightDate, "12:00") + DAY_MS);
+  return getResortEpochMs(nextDate, "06:00");
+}
+
+/**
+ * Returns `[{ nightDate, events }]`. `sortedEvents` are in start order, and either all have ended or none has.
+ * It runs on every search keystroke, so it converts one date per night, not one per event.
+ */
 export function groupEventsByNight(sortedEvents, nowMs) {
   const groups = [];
+  let nightEndMs = -Infinity;
   for (const event of sortedEvents) {
-    const nightDate = getListedNightDate(event, nowMs);
-    if (groups.at(-1)?.nightDate !== nightDate) {
+    const listedTimeMs = getListedTimeMs(event, nowMs);
+    if (listedTimeMs >= nightEndMs) {
+      const nightDate = getNightDate(listedTimeMs);
+      nightEndMs = getNightEndMs(nightDate);
       groups.push({ nightDate, events: [] });
     }
     groups.at(-1).events.push(event);

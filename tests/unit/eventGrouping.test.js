@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { addCalendarDays } from "../../functions/domain/calendarDate.js";
 import { MINUTE_MS } from "../../functions/domain/durations.js";
 import {
   buildEventListItems,
@@ -114,19 +115,24 @@ describe("for any events in the week of the October clock change", () => {
     });
   });
 
-  test("a future event is under its date in Europe/Athens unless it starts before 06:00", () => {
+  test("a future event is under its date in Europe/Athens, or the previous date if it starts before 06:00", () => {
     const formatter = new Intl.DateTimeFormat("sv", {
       timeZone: "Europe/Athens",
       dateStyle: "short",
       timeStyle: "short",
     });
-    const property = fc.property(instantArbitrary, (startsAt) => {
-      const [startDate, startTime] = formatter.format(startsAt).split(" ");
-      const [{ nightDate }] = groupEventsByNight(
-        [{ startsAt, endsAt: startsAt + MINUTE_MS }],
+    const property = fc.property(sortedEventsArbitrary, (sortedEvents) => {
+      for (const { nightDate, events } of groupEventsByNight(
+        sortedEvents,
         WEEK_START_MS,
-      );
-      expect(nightDate === startDate).toBe(startTime >= "06:00");
+      )) {
+        for (const { startsAt } of events) {
+          const [startDate, startTime] = formatter.format(startsAt).split(" ");
+          expect(nightDate).toBe(
+            addCalendarDays(startDate, startTime < "06:00" ? -1 : 0),
+          );
+        }
+      }
     });
 
     fc.assert(property, PROPERTY_OPTIONS);
