@@ -1,15 +1,13 @@
-import { StyleSheet } from "react-native";
 import { isAwaitingReply } from "../../functions/domain/chat";
 import { getOtherMemberId } from "../../functions/domain/conversationId";
 import { DELETED_USER_NAME } from "../../lib/chat/displayNames";
 import { useSession } from "../../lib/contexts/SessionContext";
-import { SPACING } from "../../lib/designTokens";
 import { useBlocks } from "../../lib/hooks/useBlocks";
 import { useDirectConversation } from "../../lib/hooks/useDirectConversation";
 import BlockedConversation from "./BlockedConversation";
-import ContactDisabledNotice from "./ContactDisabledNotice";
 import ConversationView from "./ConversationView";
 import DirectConversationHeader from "./DirectConversationHeader";
+import ReplyDisabledNotice from "./ReplyDisabledNotice";
 
 /** Returns the reason for which the server would refuse a message, if `conversation` shows one. */
 function predictRefusalReason(conversation, { senderId, recipientId }) {
@@ -52,11 +50,7 @@ export default function DirectConversation({ conversationId, initialProfile }) {
         recipientProfile &&
         !profile.allowContact &&
         !isSuspended && (
-          <ContactDisabledNotice
-            title={`${recipientProfile.displayName} can't reply`}
-            message="Contact is off. Turning it on also shows your name on the events you're going to."
-            style={styles.banner}
-          />
+          <ReplyDisabledNotice recipientName={recipientProfile.displayName} />
         )
       }
       emptyNotice={{
@@ -71,7 +65,3 @@ export default function DirectConversation({ conversationId, initialProfile }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { margin: SPACING.md },
-});
