@@ -56,6 +56,7 @@ module.exports = defineConfig([
         "error",
         { basePath: __dirname, zones: IMPORT_ZONES },
       ],
+      "import/no-named-as-default-member": "off",
       "no-empty": "error",
       "no-nested-ternary": "error",
       "no-restricted-globals": [

@@ -1,14 +1,6 @@
 const { testEnvironment } = require("jest-expo/jest-preset");
-const NodeXmlHttpRequest = require("xhr2");
 
 const ReactNativeEnvironment = require(testEnvironment);
-
-class XMLHttpRequest extends NodeXmlHttpRequest {
-  // Firestore passes an empty string as the body of a GET request, for which xhr2 logs a warning.
-  send(body) {
-    super.send(body || undefined);
-  }
-}
 
 /** The preset's environment with a real network, which also cancels the timers that a test file leaves behind. */
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
@@ -23,7 +15,6 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
       Response,
       AbortController,
       AbortSignal,
-      XMLHttpRequest,
     };
     for (const name of ["setTimeout", "setInterval"]) {
       this.global[name] = (...timerArguments) => {
