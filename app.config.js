@@ -11,6 +11,7 @@ const BRAND_COLOR = "#B94929";
 const DARK_BRAND_COLOR = "#5C1615";
 
 // Expo's template and the libraries' manifests declare these, and the app uses none of them.
+// WRITE_EXTERNAL_STORAGE stays, because expo-image-picker's camera needs it before Android 10.
 const UNUSED_ANDROID_PERMISSIONS = [
   "android.permission.READ_EXTERNAL_STORAGE",
   "android.permission.RECORD_AUDIO",
@@ -52,6 +53,7 @@ function buildPlugins(settings) {
           "Glendi uses your location to show you on the map and how far away places are. It stays on your phone.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],

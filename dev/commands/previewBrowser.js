@@ -4,7 +4,7 @@ import { PrerequisiteError } from "../backend/prerequisites.js";
 
 const BROWSER_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 // The first request makes Metro transform every module.
-const BUNDLE_TIMEOUT_MS = 480_000;
+export const BUNDLE_TIMEOUT_MS = 480_000;
 
 function findChromiumPath() {
   const executablePath =

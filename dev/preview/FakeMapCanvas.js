@@ -8,36 +8,48 @@ import { projectCoordinates, unprojectPoint } from "./mapProjection";
 const PIN_SIZE = 28;
 const MIN_ZOOM = 0.25;
 const MAX_ZOOM = 8;
-const FOCUSED_ZOOM = 2.5;
+const RESORT_ZOOM = 1.6;
+const FOCUSED_ZOOM = 3;
 
 function createCamera(focusCoordinates) {
   return {
     ...projectCoordinates(focusCoordinates ?? RESORT.center),
-    zoom: focusCoordinates ? FOCUSED_ZOOM : 1,
+    zoom: focusCoordinates ? FOCUSED_ZOOM : RESORT_ZOOM,
+    focusCoordinates,
   };
 }
 
-function MapViewport({
+/** The `MapCanvas` service in a browser: a schematic map that can be dragged and zoomed with the wheel. */
+export default function FakeMapCanvas({
   pins,
   selectedPinId,
   focusCoordinates,
-  size,
   onPinPress,
   onMapPress,
+  style,
 }) {
+  const [size, setSize] = useState({ width: 0, height: 0 });
   const [camera, setCamera] = useState(() => createCamera(focusCoordinates));
   const hasDraggedRef = useRef(false);
   const { zoom } = camera;
   const left = camera.x - size.width / 2 / zoom;
   const top = camera.y - size.height / 2 / zoom;
 
+  if (camera.focusCoordinates !== focusCoordinates) {
+    setCamera(createCamera(focusCoordinates));
+  }
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    setSize({ width: layout.width, height: layout.height });
+  }
+
   function handlePointerMove({ buttons, movementX, movementY }) {
     hasDraggedRef.current = buttons === 1;
     if (buttons !== 1) return;
     setCamera(({ x, y }) => ({
+      ...camera,
       x: x - movementX / zoom,
       y: y - movementY / zoom,
-      zoom,
     }));
   }
 
@@ -65,7 +77,7 @@ function MapViewport({
   }
 
   return (
-    <>
+    <View onLayout={handleLayout} style={[styles.canvas, style]}>
       <svg
         {...size}
         onPointerMove={handlePointerMove}
@@ -94,25 +106,6 @@ function MapViewport({
           <AppIcon name={pin.icon} size={14} color="onFill" />
         </Pressable>
       ))}
-    </>
-  );
-}
-
-/** The `MapCanvas` service in a browser: a schematic map that can be dragged and zoomed with the wheel. */
-export default function FakeMapCanvas({ style, ...mapProps }) {
-  const [size, setSize] = useState({ width: 0, height: 0 });
-
-  function handleLayout({ nativeEvent: { layout } }) {
-    setSize({ width: layout.width, height: layout.height });
-  }
-
-  return (
-    <View onLayout={handleLayout} style={[styles.canvas, style]}>
-      <MapViewport
-        key={JSON.stringify(mapProps.focusCoordinates)}
-        size={size}
-        {...mapProps}
-      />
     </View>
   );
 }

@@ -33,7 +33,13 @@ export default function FakeMapTerrain() {
   const colors = TERRAIN_COLORS[usePalette().colorScheme];
 
   return (
-    <g aria-hidden fill="none" strokeLinecap="round" strokeLinejoin="round">
+    <g
+      transform="translate(-15) rotate(-9)"
+      aria-hidden
+      fill="none"
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    >
       <rect
         x={-50_000}
         y={-50_000}

@@ -1,7 +1,7 @@
 const REDACTIONS = [
   // A query or fragment holds the signature of an upload URL and the token of a sign-in link.
   { pattern: /(\b[a-z][a-z\d+.-]*:\/\/[^\s?#]*)[?#]\S*/gi, replacement: "$1" },
-  { pattern: /[^\s"<>(),;:/]+(@|%40)[^\s"<>(),;:/]+/g, replacement: "[email]" },
+  { pattern: /[^\s"<>(),;:]+(@|%40)[^\s"<>(),;:/]+/g, replacement: "[email]" },
   // ID tokens, push tokens, link tokens and document ids.
   { pattern: /[\w-]{28,}([.:][\w-]+)*/g, replacement: "[token]" },
   // Validation and parser errors quote their input, which can be a message or a caption.
