@@ -67,6 +67,7 @@ export default function StayFormScreen() {
     <ScreenContainer
       header={<ScreenHeader isModal title="Your stay" />}
       footer={footer}
+      hasMiniPlayer={false}
     >
       <FormScrollView>
         <AppText color="secondaryText">

@@ -8,9 +8,9 @@ import { purgeUserDataHourly } from "../../functions/users/purgeUserDataHourly";
 import { createActiveAccount } from "../support/activeAccount";
 import { BACKEND_PORTS } from "../support/backendPorts";
 import { callHandler } from "../support/callHandler";
-import { createTestMessages } from "../support/chatData";
+import { createTestAttendance, createTestMessages } from "../support/chatData";
 import { readCollection, readDocument } from "../support/database";
-import { createTestUser } from "../support/testData";
+import { createTestEvent, createTestUser } from "../support/testData";
 import {
   failObjectStoreRequests,
   listUserKeys,
@@ -138,9 +138,11 @@ describe("deleteUserData", () => {
   });
 
   test("lowers the attendee count once when three passes run in parallel", async () => {
-    const { user, event } = await createActiveAccount();
+    const user = await createTestUser();
+    const event = await createTestEvent({ attendeeCount: 2 });
+    await createTestAttendance(user, event);
 
-    await Promise.allSettled(
+    await Promise.all(
       [1, 2, 3].map(() => deleteUserData(user.id, KEEP_MESSAGES)),
     );
 

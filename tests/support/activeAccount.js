@@ -49,7 +49,7 @@ async function addModerationActivity(user, otherUser) {
   });
 }
 
-/** Creates `user`, named Zenobia, who has used every feature together with `otherUser`. Both attend `event`. */
+/** Creates `user`, named Zenobia, who has used every feature together with `otherUser`. */
 export async function createActiveAccount() {
   const user = await createTestUser({
     displayName: "Zenobia",
@@ -78,5 +78,5 @@ export async function createActiveAccount() {
   await addChatActivity(user, otherUser);
   await addPhotoActivity(user, otherUser);
   await addModerationActivity(user, otherUser);
-  return { user: { ...user, avatarUrl }, otherUser, event };
+  return { user: { ...user, avatarUrl }, otherUser };
 }
