@@ -6,7 +6,7 @@ import { buildPublicCacheKey } from "./storageKeys";
 import { createStore, mergeState } from "./store";
 import { readStoredValue, writeCachedValue } from "./storedValues";
 
-const CACHE_KEY = buildPublicCacheKey("forecast");
+const FORECAST_CACHE_KEY = buildPublicCacheKey("forecast");
 
 /** Limits reads while the server's own forecast is stale, because the forecast service is down. */
 const MIN_READ_INTERVAL_MS = 10 * MINUTE_MS;
@@ -22,7 +22,9 @@ export function createForecastCache({ storage, fetchForecast }) {
   let lastReadAt = 0;
 
   async function loadCache() {
-    const days = await readStoredValue(storage, CACHE_KEY).catch(reportError);
+    const days = await readStoredValue(storage, FORECAST_CACHE_KEY).catch(
+      reportError,
+    );
     if (days) {
       mergeState(store, { days, isLoading: false });
     }
@@ -38,7 +40,7 @@ export function createForecastCache({ storage, fetchForecast }) {
       lastReadAt = Date.now();
       if (days.length > 0) {
         mergeState(store, { days });
-        await writeCachedValue(storage, CACHE_KEY, days);
+        await writeCachedValue(storage, FORECAST_CACHE_KEY, days);
       }
       mergeState(store, { isLoading: false, hasReadFailed: false });
     } catch (error) {
