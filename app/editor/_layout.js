@@ -1,16 +1,14 @@
 import { Stack } from "expo-router";
-import { useReducedMotion } from "react-native-reanimated";
 import EmptyListNotice from "../../components/EmptyListNotice";
 import ScreenContainer from "../../components/ScreenContainer";
 import ScreenHeader from "../../components/ScreenHeader";
 import { useSession } from "../../lib/contexts/SessionContext";
-import { usePalette } from "../../lib/hooks/usePalette";
+import { useStackScreenOptions } from "../../lib/hooks/useStackScreenOptions";
 
 /** Guards every editor route. The callables check the role again, so this only hides the screens. */
 export default function EditorStackLayout() {
   const { isEditor } = useSession();
-  const palette = usePalette();
-  const isMotionReduced = useReducedMotion();
+  const screenOptions = useStackScreenOptions();
 
   if (!isEditor) {
     return (
@@ -24,13 +22,5 @@ export default function EditorStackLayout() {
       </ScreenContainer>
     );
   }
-  return (
-    <Stack
-      screenOptions={{
-        headerShown: false,
-        contentStyle: { backgroundColor: palette.page },
-        animation: isMotionReduced ? "fade" : "default",
-      }}
-    />
-  );
+  return <Stack screenOptions={screenOptions} />;
 }

@@ -9,21 +9,18 @@ import ControlledField from "../ControlledField";
 import PillButton from "../PillButton";
 import TextField from "../TextField";
 
-export default function CancellationSheet({ event, onDismiss }) {
-  const { changeEventStatus } = useEventEditing();
+/** `scope` is the result of useSeriesScope for `event`. */
+export default function CancellationSheet({ event, scope, onDismiss }) {
+  const { cancelEvent } = useEventEditing();
   const { control, handleSubmit } = useEditorForm(
     createCancellationFormSchema,
     { cancellationReason: "" },
   );
   const { isSubmitting } = useFormState({ control });
+  const startText = formatResortDateTime(event.startsAt);
 
   const submitForm = handleSubmit(async ({ cancellationReason }) => {
-    if (
-      await changeEventStatus(event, {
-        status: "cancelled",
-        cancellationReason,
-      })
-    ) {
+    if (await cancelEvent(event, scope, cancellationReason)) {
       onDismiss();
     }
   });
@@ -31,12 +28,18 @@ export default function CancellationSheet({ event, onDismiss }) {
   return (
     <BottomSheet
       title={`Cancel ${event.title}?`}
-      message={formatResortDateTime(event.startsAt)}
+      message={
+        scope.includesFollowing ? `${startText} and all that follow` : startText
+      }
       dismissLabel="Keep it"
       onDismiss={onDismiss}
       footer={
         <PillButton
-          label="Cancel event"
+          label={
+            scope.includesFollowing
+              ? `Cancel ${scope.eventCount} events`
+              : "Cancel event"
+          }
           variant="danger"
           size="large"
           isBusy={isSubmitting}

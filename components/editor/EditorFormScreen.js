@@ -27,6 +27,7 @@ export default function EditorFormScreen({
   const imageUpload = useContentImageUpload();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [isComplete, setIsComplete] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
   useUnsavedChangesGuard(isDirty && !isComplete);
 
   // An effect navigates, so that a response which arrives after the editor has left closes no other screen.
@@ -47,12 +48,18 @@ export default function EditorFormScreen({
       }),
   );
 
+  async function handleDeletePress() {
+    setIsDeleting(true);
+    setIsComplete(await onDelete());
+    setIsDeleting(false);
+  }
+
   const deleteButton = !isNew && (
     <RoundIconButton
       icon="trash-outline"
       label={`Delete ${noun}`}
-      isDisabled={isSubmitting}
-      onPress={async () => setIsComplete(await onDelete())}
+      isDisabled={isSubmitting || isDeleting}
+      onPress={handleDeletePress}
     />
   );
 
@@ -69,7 +76,7 @@ export default function EditorFormScreen({
       }
       footer={
         <SaveBar
-          isDisabled={imageUpload.isUploading}
+          isDisabled={imageUpload.isUploading || isDeleting}
           isSaving={isSubmitting}
           onSave={() => submitForm()}
           onCancel={navigateBack}

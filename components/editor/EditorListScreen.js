@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { formatCount } from "../../lib/countLabels";
 import { SPACING } from "../../lib/designTokens";
 import EmptyListNotice from "../EmptyListNotice";
-import PillButton from "../PillButton";
+import RoundIconButton from "../RoundIconButton";
 import ScreenContainer from "../ScreenContainer";
 import ScreenHeader from "../ScreenHeader";
 import SkeletonList from "../SkeletonList";
@@ -44,11 +44,10 @@ export default function EditorListScreen({
       subtitle={isLoading ? "Loading…" : formatCount(documents.length, noun)}
       actions={
         onCreate && (
-          <PillButton
-            label="New"
-            accessibilityLabel={`New ${noun}`}
+          <RoundIconButton
             icon="add"
-            size="small"
+            variant="primary"
+            label={`New ${noun}`}
             onPress={onCreate}
           />
         )

@@ -2,6 +2,7 @@ import { MAX_LENGTH } from "../../functions/domain/contentSchemas";
 import ControlledField from "../ControlledField";
 import TextField from "../TextField";
 import ImageField from "./ImageField";
+import TitleField from "./TitleField";
 import UrlField from "./UrlField";
 import VenueField from "./VenueField";
 
@@ -9,12 +10,11 @@ import VenueField from "./VenueField";
 export default function EventDetailFields({ control, children }) {
   return (
     <>
-      <ControlledField
+      <TitleField
         control={control}
         name="title"
-        component={TextField}
+
         label="Title"
-        characterLimit={MAX_LENGTH.title}
       />
       <ControlledField
         control={control}

@@ -9,26 +9,32 @@ export default function ReorderRow({ title, index, isLast, onMove }) {
     <CompactRow
       title={title}
       leading={
-        <AppText variant="detailBold" color="accent">
+        <AppText
+          variant="detailBold"
+          color="accent"
+          align="center"
+          style={styles.position}
+        >
           {index + 1}
         </AppText>
       }
       trailing={
         <>
           <RoundIconButton
-            icon="push-outline"
+            icon="play-skip-back"
+            style={styles.moveToTopButton}
             label={`Move ${title} to the top`}
             isDisabled={index === 0}
             onPress={() => onMove(0)}
           />
           <RoundIconButton
-            icon="arrow-up"
+            icon="caret-up"
             label={`Move ${title} up`}
             isDisabled={index === 0}
             onPress={() => onMove(index - 1)}
           />
           <RoundIconButton
-            icon="arrow-down"
+            icon="caret-down"
             label={`Move ${title} down`}
             isDisabled={isLast}
             onPress={() => onMove(index + 1)}
@@ -41,5 +47,7 @@ export default function ReorderRow({ title, index, isLast, onMove }) {
 }
 
 const styles = StyleSheet.create({
+  position: { minWidth: 16 },
+  moveToTopButton: { transform: [{ rotate: "90deg" }] },
   row: { minHeight: 64 },
 });

@@ -3,6 +3,7 @@ import { useOptionSheet } from "../contexts/OverlayContext";
 import { isEventCancelled } from "../guide/eventStatus";
 import { formatResortDateTime } from "../timeLabels";
 import { useEventEditing } from "./useEventEditing";
+import { useSeriesScope } from "./useSeriesScope";
 
 function listEventActions(event) {
   return [
@@ -30,26 +31,35 @@ function listEventActions(event) {
   ];
 }
 
-/** Returns `openEventActions(event)`. A cancellation needs a reason form, so it is passed to `onCancel(event)`. */
+/** Returns `openEventActions(event)`. A cancellation needs a reason form, so it is passed to `onCancel({ event, scope })`. */
 export function useEventActionSheet({ onCancel }) {
   const router = useRouter();
   const selectOption = useOptionSheet();
-  const { changeEventStatus, deleteEvent } = useEventEditing();
+  const selectSeriesScope = useSeriesScope();
+  const { reinstateEvent, deleteEvent } = useEventEditing();
+
+  async function startCancellation(event) {
+    const scope = await selectSeriesScope(event, "Which events are cancelled?");
+    if (scope) {
+      onCancel({ event, scope });
+    }
+  }
 
   return async function openEventActions(event) {
     const action = await selectOption({
       title: event.title,
       message: formatResortDateTime(event.startsAt),
       options: listEventActions(event),
+      dismissLabel: "Close",
     });
     if (action === "view") {
       router.push(`/events/${event.id}`);
     } else if (action === "duplicate") {
       router.push(`/editor/events/new?copiedId=${event.id}`);
     } else if (action === "cancel") {
-      onCancel(event);
+      await startCancellation(event);
     } else if (action === "reinstate") {
-      await changeEventStatus(event, { status: "scheduled" });
+      await reinstateEvent(event);
     } else if (action === "delete") {
       await deleteEvent(event);
     }

@@ -5,7 +5,7 @@ import { useContentActions } from "./useContentActions";
 import { useSeriesScope } from "./useSeriesScope";
 import { useServerAction } from "./useServerAction";
 
-/** The editor's actions on a stored event. Each asks how much of a series it covers, and resolves with its success. */
+/** The editor's actions on a stored event. Each can include the later events of a series, and resolves with its success. */
 export function useEventEditing() {
   const { firebase } = useServices();
   const { runAction } = useServerAction();
@@ -29,14 +29,28 @@ export function useEventEditing() {
     );
   }
 
-  async function changeEventStatus(event, { status, cancellationReason }) {
-    const isCancellation = status === "cancelled";
-    const scope = await selectSeriesScope(
-      event,
-      isCancellation
-        ? "Which events are cancelled?"
-        : "Which events are back on?",
+  function cancelEvent(
+    event,
+    { includesFollowing, eventCount },
+    cancellationReason,
+  ) {
+    return runAction(
+      () =>
+        setEventStatus(firebase, {
+          eventId: event.id,
+          status: "cancelled",
+          cancellationReason,
+          includesFollowing,
+        }),
+      {
+        successTitle: `${formatCount(eventCount, "event")} cancelled`,
+        failureTitle: "Not cancelled",
+      },
     );
+  }
+
+  async function reinstateEvent(event) {
+    const scope = await selectSeriesScope(event, "Which events are back on?");
     if (!scope) {
       return false;
     }
@@ -45,13 +59,12 @@ export function useEventEditing() {
       () =>
         setEventStatus(firebase, {
           eventId: event.id,
-          status,
-          cancellationReason,
+          status: "scheduled",
           includesFollowing,
         }),
       {
-        successTitle: `${formatCount(eventCount, "event")} ${isCancellation ? "cancelled" : "back on"}`,
-        failureTitle: isCancellation ? "Not cancelled" : "Still cancelled",
+        successTitle: `${formatCount(eventCount, "event")} back on`,
+        failureTitle: "Still cancelled",
       },
     );
   }
@@ -74,5 +87,5 @@ export function useEventEditing() {
     });
   }
 
-  return { updateEvent, changeEventStatus, deleteEvent };
+  return { updateEvent, cancelEvent, reinstateEvent, deleteEvent };
 }

@@ -20,6 +20,7 @@ export function useSeriesScope() {
     }
     const selectedValue = await selectOption({
       title,
+      dismissLabel: "Close",
       options: [
         {
           value: "single",

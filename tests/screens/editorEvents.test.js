@@ -1,7 +1,4 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { resetConnection } from "../../lib/api/connection";
-import { subscribeToGuideCollection } from "../../lib/api/guideContent";
-import { createCollectionSync } from "../../lib/offline/collectionSync";
 import { selectPickerValue } from "../support/dateTimePicker";
 import {
   enterFieldTexts,
@@ -12,10 +9,8 @@ import {
   waitForPathname,
   waitForStoredContent,
 } from "../support/editorScreens";
+import { startEventSyncClient } from "../support/eventSyncClient";
 import { enterSearchQuery, selectFilterChip } from "../support/guideScreens";
-import { createMemoryStorage } from "../support/memoryStorage";
-import { addTestCleanup } from "../support/testCleanup";
-import { createTestClient } from "../support/testClient";
 import { createTestEvent, createTestVenue } from "../support/testData";
 import { waitUntil } from "../support/waitUntil";
 
@@ -42,37 +37,9 @@ function waitForEventRows(expectedLabels) {
   });
 }
 
-/** Starts another phone's synchronization of events, and waits for its first read. */
-async function startSecondClient() {
-  const { firebase, connection } = await createTestClient(null);
-  const { store, startSync, stopSync } = createCollectionSync({
-    storage: createMemoryStorage(),
-    collectionName: "events",
-    subscribeToCollection: (updatedSinceMs, observer) =>
-      subscribeToGuideCollection(
-        firebase,
-        { collectionName: "events", updatedSinceMs },
-        observer,
-      ),
-  });
-  startSync();
-  addTestCleanup(stopSync);
-  await waitUntil(() => store.getState().syncedAt);
-  return {
-    disconnect: connection.disconnect,
-    reconnect() {
-      connection.reconnect();
-      return resetConnection(firebase);
-    },
-    getEvents: () =>
-      [...store.getState().documents].sort(
-        (first, second) => first.startsAt - second.startsAt,
-      ),
-  };
-}
-
 async function enterFridaySeries() {
-  await pressButtons("New event", "Weekly series");
+  await createTestVenue({ id: "elektra", name: "Elektra" });
+  await pressButtons("New event", "Weekly series", "Place", "Elektra");
   await enterFieldTexts({ Title: "Foam party" });
   await selectChoice("checkbox", "Friday");
   await selectPickerValue("Start time", "23:00");
@@ -216,9 +183,10 @@ describe("the event list", () => {
     await pressButtons(
       "Actions for Foam party, Fri 16 Jul, 23:00",
       "Cancel event",
+      "This and all that follow",
     );
     await enterFieldTexts({ "Reason (optional)": "Pool closed" });
-    await pressButtons("Cancel event", "This and all that follow");
+    await pressButtons("Cancel 2 events");
 
     const cancellation = {
       status: "cancelled",
@@ -263,17 +231,19 @@ describe("a weekly series", () => {
     await pressButtons("Save");
 
     await waitForPathname(app, "/editor/events");
-    await waitForStoredEvents(Array(22).fill({ title: "Foam party" }));
+    await waitForStoredEvents(
+      Array(22).fill({ title: "Foam party", venueId: "elektra" }),
+    );
   });
 
   test("reaches clients that were offline while it was entered, edited and one night was deleted", async () => {
-    const emptyClient = await startSecondClient();
+    const emptyClient = await startEventSyncClient();
     emptyClient.disconnect();
     const app = await renderEditorApp("/editor/events");
     await enterFridaySeries();
     await pressButtons("Save");
     await waitForPathname(app, "/editor/events");
-    const staleClient = await startSecondClient();
+    const staleClient = await startEventSyncClient();
     staleClient.disconnect();
 
     await pressButtons("Foam party, Fri 21 May, 23:00");

@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { createAudioPlayer } from "expo-audio";
-import { createVideoPlayer } from "expo-video";
-import { loadAudioUrl } from "../../lib/editor/mediaLoading";
+import { loadMediaUrl } from "../../lib/editor/mediaLoading";
 import { readCollection } from "../support/database";
 import {
   enterFieldTexts,
@@ -16,35 +15,22 @@ const UNPLAYABLE_MESSAGE =
   "This address doesn't play. Link to the file itself, not to a web page.";
 
 // iOS reports an item that is still loading as live, because its duration is indefinite.
-const LOADING_AUDIO_STATUS = {
+const LOADING_STATUS = {
   isLoaded: false,
   isLive: true,
   duration: 0,
   error: null,
 };
 
-/** Makes the next call of `createPlayer` return a player that emits each of `events` as `eventName`. */
-function stubNextPlayer(createPlayer, eventName, events) {
+/** Makes the next player report that it is loading, and then report `status`. */
+function stubMediaLoad(status) {
   const player = new FakeSharedObject();
-  createPlayer.mockImplementationOnce(() => {
-    events.forEach((event) => player.emitEvent(eventName, event));
+  createAudioPlayer.mockImplementationOnce(() => {
+    player.emitEvent("playbackStatusUpdate", LOADING_STATUS);
+    player.emitEvent("playbackStatusUpdate", { ...LOADING_STATUS, ...status });
     return player;
   });
   return player;
-}
-
-function stubAudioLoad(status) {
-  return stubNextPlayer(createAudioPlayer, "playbackStatusUpdate", [
-    LOADING_AUDIO_STATUS,
-    { ...LOADING_AUDIO_STATUS, ...status },
-  ]);
-}
-
-function stubVideoLoad(status) {
-  return stubNextPlayer(createVideoPlayer, "statusChange", [
-    { status: "loading" },
-    { status },
-  ]);
 }
 
 async function submitTrack() {
@@ -71,7 +57,7 @@ async function submitVideo() {
 
 describe("the track form", () => {
   test("stores the duration that the player reports, and releases the player", async () => {
-    const player = stubAudioLoad({
+    const player = stubMediaLoad({
       isLoaded: true,
       isLive: false,
       duration: 201.6,
@@ -86,7 +72,7 @@ describe("the track form", () => {
   });
 
   test("refuses an address that the player cannot load", async () => {
-    stubAudioLoad({ error: "Source error" });
+    stubMediaLoad({ error: "Source error" });
 
     await submitTrack();
 
@@ -95,20 +81,20 @@ describe("the track form", () => {
   });
 });
 
-describe("loadAudioUrl", () => {
-  test("treats a live stream as unplayable", async () => {
-    stubAudioLoad({ isLoaded: true, isLive: true });
+describe("loadMediaUrl", () => {
+  test("identifies a live stream", async () => {
+    stubMediaLoad({ isLoaded: true, isLive: true });
 
-    expect(await loadAudioUrl("https://example.com/radio")).toEqual({
-      outcome: "unplayable",
+    expect(await loadMediaUrl("https://example.com/radio")).toEqual({
+      outcome: "liveStream",
     });
   });
 
   test("releases a player that is still loading after timeoutMs", async () => {
-    const player = stubAudioLoad({});
+    const player = stubMediaLoad({});
 
     expect(
-      await loadAudioUrl("https://example.com/slow.mp3", { timeoutMs: 10 }),
+      await loadMediaUrl("https://example.com/slow.mp3", { timeoutMs: 10 }),
     ).toEqual({ outcome: "timeout" });
     expect(player.isReleased).toBe(true);
   });
@@ -116,7 +102,7 @@ describe("loadAudioUrl", () => {
 
 describe("the video form", () => {
   test("saves a video that loads", async () => {
-    stubVideoLoad("readyToPlay");
+    stubMediaLoad({ isLoaded: true, isLive: false, duration: 30 });
 
     await submitVideo();
 
@@ -126,7 +112,7 @@ describe("the video form", () => {
   });
 
   test("refuses an address that the player cannot load", async () => {
-    stubVideoLoad("error");
+    stubMediaLoad({ error: "Source error" });
 
     await submitVideo();
 

@@ -13,7 +13,7 @@ import { formatResortDateTime } from "../../../lib/timeLabels";
 const EMPTY_NOTICE = {
   icon: "megaphone",
   title: "No announcements",
-  message: "Tap New to put a short notice on everyone's Home screen.",
+  message: "Tap + to put a short notice on everyone's Home screen.",
 };
 
 function EditorAnnouncementRow({ announcement }) {

@@ -19,9 +19,9 @@ const FILTER_OPTIONS = [
 ];
 
 const EMPTY_MESSAGES_BY_FILTER = {
-  upcoming: "Tap New to add an event, or a weekly series for the whole season.",
+  upcoming: "Tap + to add an event, or a weekly series for the whole season.",
   series:
-    "The next date of each weekly series is listed here. Tap New to add one.",
+    "The next date of each weekly series is listed here. Tap + to add one.",
   past: "Events that ended in the last 60 days are listed here.",
 };
 
@@ -48,8 +48,8 @@ export default function EditorEventListScreen() {
   const { documentsById: venuesById } = useGuideCollection("venues");
   const [filter, setFilter] = useState("upcoming");
   const [query, setQuery] = useState("");
-  const [eventToCancel, setEventToCancel] = useState(null);
-  const openEventActions = useEventActionSheet({ onCancel: setEventToCancel });
+  const [cancellation, setCancellation] = useState(null);
+  const openEventActions = useEventActionSheet({ onCancel: setCancellation });
   const filteredEvents = selectEditorEvents(events, filter, nowMs);
 
   async function openCreationForm() {
@@ -94,10 +94,10 @@ export default function EditorEventListScreen() {
           onValueChange={setFilter}
         />
       </EditorListScreen>
-      {eventToCancel && (
+      {cancellation && (
         <CancellationSheet
-          event={eventToCancel}
-          onDismiss={() => setEventToCancel(null)}
+          {...cancellation}
+          onDismiss={() => setCancellation(null)}
         />
       )}
     </>

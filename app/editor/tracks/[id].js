@@ -2,11 +2,9 @@ import ControlledField from "../../../components/ControlledField";
 import ContentFormLoader from "../../../components/editor/ContentFormLoader";
 import EditorFormScreen from "../../../components/editor/EditorFormScreen";
 import ImageField from "../../../components/editor/ImageField";
+import TitleField from "../../../components/editor/TitleField";
 import UrlField from "../../../components/editor/UrlField";
-import TextField from "../../../components/TextField";
-import { MAX_LENGTH } from "../../../functions/domain/contentSchemas";
 import { createTrackFormSchema } from "../../../lib/editor/formSchemas";
-import { loadAudioUrl } from "../../../lib/editor/mediaLoading";
 import { useContentActions } from "../../../lib/hooks/useContentActions";
 import { useEditorForm } from "../../../lib/hooks/useEditorForm";
 import { useMediaUrlCheck } from "../../../lib/hooks/useMediaUrlCheck";
@@ -20,7 +18,7 @@ function TrackForm({ id, document: track, isNew }) {
     artworkUrl: track?.artworkUrl ?? "",
   });
   const { control } = form;
-  const checkAudioUrl = useMediaUrlCheck(form, "audioUrl", loadAudioUrl);
+  const checkAudioUrl = useMediaUrlCheck(form, "audioUrl");
 
   async function saveTrack(fields) {
     const audio = await checkAudioUrl(fields.audioUrl);
@@ -38,20 +36,18 @@ function TrackForm({ id, document: track, isNew }) {
       onSave={saveTrack}
       onDelete={() => confirmAndDelete(id, { name: track?.title })}
     >
-      <ControlledField
+      <TitleField
         control={control}
         name="title"
-        component={TextField}
+
         label="Title"
-        characterLimit={MAX_LENGTH.title}
       />
-      <ControlledField
+      <TitleField
         control={control}
         name="artist"
-        component={TextField}
+
         label="Artist"
         autoCapitalize="words"
-        characterLimit={MAX_LENGTH.title}
       />
       <ControlledField
         control={control}

@@ -6,7 +6,7 @@ import { formatPlaybackTime } from "../../../lib/playback/playbackLabels";
 const EMPTY_NOTICE = {
   icon: "musical-notes",
   title: "No tracks",
-  message: "Tap New to start the season's playlist.",
+  message: "Tap + to start the season's playlist.",
 };
 
 export default function EditorTrackListScreen() {

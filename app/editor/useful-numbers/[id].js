@@ -3,6 +3,7 @@ import ControlledField from "../../../components/ControlledField";
 import ContentFormLoader from "../../../components/editor/ContentFormLoader";
 import EditorFormScreen from "../../../components/editor/EditorFormScreen";
 import PhoneField from "../../../components/editor/PhoneField";
+import TitleField from "../../../components/editor/TitleField";
 import TextField from "../../../components/TextField";
 import { MAX_LENGTH } from "../../../functions/domain/contentSchemas";
 import { createUsefulNumberFormSchema } from "../../../lib/editor/formSchemas";
@@ -28,12 +29,11 @@ function UsefulNumberForm({ id, document: usefulNumber, isNew }) {
       onSave={(fields) => saveDocument(id, fields)}
       onDelete={() => confirmAndDelete(id, { name: usefulNumber?.label })}
     >
-      <ControlledField
+      <TitleField
         control={control}
         name="label"
-        component={TextField}
+
         label="Name"
-        characterLimit={MAX_LENGTH.title}
       />
       <ControlledField
         control={control}

@@ -9,7 +9,7 @@ const EMPTY_NOTICE = {
   icon: "call",
   title: "No local numbers",
   message:
-    "The national emergency numbers are built in. Tap New to add the medical centre or a taxi.",
+    "The national emergency numbers are built in. Tap + to add the medical centre or a taxi.",
 };
 
 function getGroupIndex(usefulNumber) {

@@ -4,6 +4,7 @@ import ContentFormLoader from "../../../components/editor/ContentFormLoader";
 import CoordinatesField from "../../../components/editor/CoordinatesField";
 import EditorFormScreen from "../../../components/editor/EditorFormScreen";
 import PhoneField from "../../../components/editor/PhoneField";
+import TitleField from "../../../components/editor/TitleField";
 import VenueImagesField from "../../../components/editor/VenueImagesField";
 import SwitchRow from "../../../components/SwitchRow";
 import TextField from "../../../components/TextField";
@@ -58,13 +59,12 @@ function VenueForm({ id, document: venue, isNew }) {
       onSave={saveVenue}
       onDelete={() => confirmAndDelete(id, { name: venue?.name })}
     >
-      <ControlledField
+      <TitleField
         control={control}
         name="name"
-        component={TextField}
+
         label="Name"
         autoCapitalize="words"
-        characterLimit={MAX_LENGTH.title}
       />
       <ControlledField
         control={control}

@@ -46,7 +46,7 @@ export default function EditorVenueListScreen() {
         title: "No places",
         message: query
           ? "Try a different search."
-          : "Tap New to add a bar, a club or a beach.",
+          : "Tap + to add a bar, a club or a beach.",
       }}
       onCreate={() => router.push("/editor/venues/new")}
     >

@@ -5,7 +5,7 @@ import OrderedListScreen from "../../../components/editor/OrderedListScreen";
 const EMPTY_NOTICE = {
   icon: "videocam",
   title: "No videos",
-  message: "Tap New to add the first one.",
+  message: "Tap + to add the first one.",
 };
 
 export default function EditorVideoListScreen() {
