@@ -110,6 +110,8 @@ export default function NativeMapCanvas({
   return (
     <MapView
       ref={mapRef}
+      role="region"
+      accessibilityLabel={`Map of ${RESORT.name}`}
       style={style}
       initialRegion={initialRegion}
       userInterfaceStyle={palette.colorScheme}
