@@ -11,13 +11,13 @@ import { AppearanceProvider } from "../lib/contexts/AppearanceContext";
 import { useLocalSetting } from "../lib/contexts/LocalSettingsContext";
 import { PlaybackProvider } from "../lib/contexts/PlaybackContext";
 import { useAccountState } from "../lib/contexts/SessionContext";
-import { usePalette } from "../lib/hooks/usePalette";
+import { useStackScreenOptions } from "../lib/hooks/useStackScreenOptions";
 
 // Puts the tabs under a screen that a link or a notification opens, so that Back leads to Home.
 export const unstable_settings = { anchor: "(tabs)" };
 
 function RootStack() {
-  const palette = usePalette();
+  const screenOptions = useStackScreenOptions();
   const isMotionReduced = useReducedMotion();
   const [hasCompletedOnboarding] = useLocalSetting("hasCompletedOnboarding");
   // A mailed link can sign a user in on a first launch.
@@ -29,13 +29,7 @@ function RootStack() {
   };
 
   return (
-    <Stack
-      screenOptions={{
-        headerShown: false,
-        contentStyle: { backgroundColor: palette.page },
-        animation: isMotionReduced ? "fade" : "default",
-      }}
-    >
+    <Stack screenOptions={screenOptions}>
       <Stack.Protected guard={!needsOnboarding} redirectTo="onboarding">
         <Stack.Screen name="(tabs)" />
       </Stack.Protected>

@@ -4,9 +4,6 @@ import { FakeVideoPlayer } from "../nativeMedia/FakeVideoPlayer";
 
 export { resetMediaSystem as resetMock } from "../nativeMedia/mediaSystem";
 
-/** A test that loads a single address supplies the player. */
-export const createVideoPlayer = jest.fn();
-
 export function useVideoPlayer(source) {
   return useReleasingSharedObject(
     () => new FakeVideoPlayer(source),
