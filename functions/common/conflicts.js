@@ -13,8 +13,8 @@ const MAX_ATTEMPT_COUNT = 25;
 const JITTER_STEP_MS = 10;
 
 /**
- * Runs `readAndCommit` again whenever a precondition of its commit fails. Under contention this is
- * 10 to 30 times faster than a transaction, which holds locks while it reads.
+ * Runs `readAndCommit` again whenever a precondition of its commit fails. Unlike a transaction it
+ * holds no locks while it reads, so contending callers do not wait for each other.
  */
 export async function retryOnConflict(readAndCommit) {
   for (let attemptCount = 1; ; attemptCount += 1) {
