@@ -25,7 +25,8 @@ export default function AttendeeList({ eventId, viewerId }) {
     <View style={styles.list}>
       {attendees.length > 0 && (
         <AppText color="secondaryText">
-          These people are open to messages. Tap one to say hello.
+          Only people who allow contact are listed. Tap someone to send them a
+          message.
         </AppText>
       )}
       {attendees.map((attendee) => (

@@ -1,13 +1,27 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
+import { buildMessagePreview } from "../../functions/domain/chat";
 import { formatInboxTime } from "../../lib/chat/chatTimeLabels";
+import {
+  DELIVERY_BY_OUTBOX_STATUS,
+  findUnsentItem,
+} from "../../lib/chat/unsentMessages";
 import { RADII, SPACING } from "../../lib/designTokens";
 import { useCurrentTime } from "../../lib/hooks/useCurrentTime";
+import { useOutbox } from "../../lib/hooks/useOutbox";
+import { useStoreState } from "../../lib/hooks/useStoreState";
 import AppText from "../AppText";
 import CountBadge from "../CountBadge";
 import SurfaceCard from "../SurfaceCard";
 
-/** A row of the Chat tab that opens `conversationId`. `leading` precedes the text, and `badge` follows `title`. */
+function formatUnsentPreview({ status, payload }) {
+  return `${DELIVERY_BY_OUTBOX_STATUS[status].text}: ${buildMessagePreview(payload.body)}`;
+}
+
+/**
+ * A row of the Chat tab that opens `conversationId`. An unsent message replaces `preview`.
+ * `leading` precedes the text, and `badge` follows `title`.
+ */
 export default function ConversationCard({
   conversationId,
   title,
@@ -19,12 +33,17 @@ export default function ConversationCard({
   style,
 }) {
   const nowMs = useCurrentTime();
+  const unsentItem = useStoreState(useOutbox("messages")?.store, (items) =>
+    findUnsentItem(items, conversationId),
+  );
   const isUnread = unreadCount > 0;
+  const previewText = unsentItem ? formatUnsentPreview(unsentItem) : preview;
+  const previewColor = isUnread ? "text" : "secondaryText";
 
   return (
     <SurfaceCard
       label={isUnread ? `${title}, ${unreadCount} unread` : title}
-      accessibilityHint={preview}
+      accessibilityHint={previewText}
       onPress={() => router.navigate(`/conversations/${conversationId}`)}
       style={[styles.card, style]}
     >
@@ -48,11 +67,11 @@ export default function ConversationCard({
         <View style={styles.line}>
           <AppText
             variant={isUnread ? "detailBold" : "detail"}
-            color={isUnread ? "text" : "secondaryText"}
+            color={unsentItem?.status === "failed" ? "error" : previewColor}
             numberOfLines={1}
             style={styles.preview}
           >
-            {preview}
+            {previewText}
           </AppText>
           <CountBadge count={unreadCount} />
         </View>

@@ -22,6 +22,7 @@ import MessageList from "./MessageList";
  */
 export default function ConversationView({
   conversationId,
+  recipientName = null,
   header,
   banner,
   emptyNotice,
@@ -43,7 +44,8 @@ export default function ConversationView({
     outbox.enqueue({
       id: clientId,
       type: "createChatMessage",
-      payload: { conversationId, clientId, body },
+      // The server ignores recipientName. The inbox shows it until the conversation is stored.
+      payload: { conversationId, clientId, body, recipientName },
     });
     setLastSentClientId(clientId);
   }
@@ -91,6 +93,6 @@ export default function ConversationView({
 }
 
 const styles = StyleSheet.create({
-  notice: { margin: SPACING.md },
+  notice: { marginHorizontal: SPACING.md, marginVertical: 6 },
   emptyContent: { flexGrow: 1, justifyContent: "center" },
 });

@@ -28,13 +28,14 @@ export default function DirectConversation({ conversationId, initialProfile }) {
   const recipientProfile = conversation
     ? conversation.memberProfiles[recipientId]
     : initialProfile;
+  const fallbackTitle = conversation ? DELETED_USER_NAME : "Conversation";
   const block = blocks.find(({ blockedId }) => blockedId === recipientId);
 
   const header = (
     <DirectConversationHeader
       memberId={recipientId}
       memberProfile={recipientProfile}
-      fallbackTitle={conversation ? DELETED_USER_NAME : "Conversation"}
+      fallbackTitle={fallbackTitle}
       isBlocked={block !== undefined}
     />
   );
@@ -45,6 +46,7 @@ export default function DirectConversation({ conversationId, initialProfile }) {
   return (
     <ConversationView
       conversationId={conversationId}
+      recipientName={recipientProfile?.displayName ?? fallbackTitle}
       header={header}
       banner={
         recipientProfile &&

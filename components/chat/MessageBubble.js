@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { formatResortTime } from "../../functions/domain/resortTime";
 import { formatDisplayName } from "../../lib/chat/displayNames";
+import { DELIVERY_BY_OUTBOX_STATUS } from "../../lib/chat/unsentMessages";
 import { MIN_TOUCH_SIZE, SPACING } from "../../lib/designTokens";
 import { useThemedStyles } from "../../lib/hooks/useThemedStyles";
 import AppIcon from "../AppIcon";
@@ -8,11 +9,6 @@ import AppText from "../AppText";
 import PressableControl from "../PressableControl";
 
 const LONG_PRESS_DELAY_MS = 350;
-
-const DELIVERY_BY_OUTBOX_STATUS = {
-  queued: { text: "Sending", icon: "time-outline" },
-  failed: { text: "Not sent", icon: "alert-circle" },
-};
 
 /** The role precedes the name and the body, so that neither can imitate it for a screen reader. */
 function describeSender(message, isOwn) {

@@ -22,5 +22,5 @@ export default function ReplyDisabledNotice({ recipientName }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { margin: SPACING.md },
+  banner: { marginHorizontal: SPACING.md, marginVertical: 6 },
 });

@@ -1,4 +1,8 @@
-import { getOtherMemberId } from "../../functions/domain/conversationId";
+import { buildMessagePreview } from "../../functions/domain/chat";
+import {
+  getOtherMemberId,
+  isDirectConversationId,
+} from "../../functions/domain/conversationId";
 
 function hasPendingReadMark(conversation, mutationItems) {
   return mutationItems.some(
@@ -10,9 +14,36 @@ function hasPendingReadMark(conversation, mutationItems) {
   );
 }
 
+/** Prepends a local conversation for each direct one in `messageItems` that the server does not hold yet. */
+export function addPendingConversations(
+  conversations,
+  { userId, messageItems },
+) {
+  const storedIds = new Set(
+    conversations.map((conversation) => conversation.id),
+  );
+  const conversationsById = new Map();
+  for (const { payload, createdAt } of messageItems) {
+    const { conversationId: id, body, recipientName } = payload;
+    if (isDirectConversationId(id) && !storedIds.has(id)) {
+      conversationsById.set(id, {
+        id,
+        memberProfiles: {
+          [getOtherMemberId(id, userId)]: { displayName: recipientName },
+        },
+        lastMessageAt: createdAt,
+        lastMessageSenderId: userId,
+        lastMessagePreview: buildMessagePreview(body),
+        unreadCountByUserId: {},
+      });
+    }
+  }
+  return [...conversationsById.values()].reverse().concat(conversations);
+}
+
 /**
- * Returns `{ conversation, unreadCount }` for each of `conversations` whose other member is not
- * blocked, with the read marks in `mutationItems` applied.
+ * Returns `{ conversation, unreadCount }` for each of `conversations` whose other member
+ * is not blocked, with the read marks in `mutationItems` applied.
  */
 export function buildInboxEntries(
   conversations,

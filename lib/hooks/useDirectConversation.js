@@ -9,17 +9,17 @@ import { useInbox } from "./useInbox";
 export function useDirectConversation(conversationId) {
   const { firebase } = useServices();
   const { userId } = useSession();
-  const inboxEntry = useInbox().entries.find(
-    (entry) => entry.conversation.id === conversationId,
+  const inboxConversation = useInbox().conversations.find(
+    ({ id }) => id === conversationId,
   );
-  // Only a conversation that is new, blocked or older than the loaded inbox needs its own listener.
+  // Only a conversation that is new, or older than the loaded inbox, needs its own listener.
   const { data } = useCachedSubscription(
-    inboxEntry
+    inboxConversation
       ? null
       : buildAccountCacheKey(userId, `conversations/${conversationId}`),
     (observer) => subscribeToConversation(firebase, conversationId, observer),
     { isPersisted: false },
   );
 
-  return inboxEntry?.conversation ?? data;
+  return inboxConversation ?? data;
 }

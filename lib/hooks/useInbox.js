@@ -1,5 +1,8 @@
 import { subscribeToInbox } from "../api/conversations";
-import { buildInboxEntries } from "../chat/inboxEntries";
+import {
+  addPendingConversations,
+  buildInboxEntries,
+} from "../chat/inboxEntries";
 import { useServices } from "../contexts/ServicesContext";
 import { useSession } from "../contexts/SessionContext";
 import { buildAccountCacheKey } from "../offline/storageKeys";
@@ -9,11 +12,12 @@ import { usePagedSubscription } from "./usePagedSubscription";
 
 const INBOX_PAGE_SIZE = 50;
 
-/** Returns the state of usePagedSubscription with the user's inbox as `entries`. A guest's is empty. */
+/** Returns the state of usePagedSubscription with all loaded and pending `conversations`, and the `entries` to show. */
 export function useInbox() {
   const { firebase } = useServices();
   const { userId } = useSession();
   const { blockedUserIds } = useBlocks();
+  const messageItems = useOutboxItems("messages");
   const mutationItems = useOutboxItems("mutations");
   const { documents, ...listState } = usePagedSubscription(
     userId && buildAccountCacheKey(userId, "inbox"),
@@ -21,10 +25,15 @@ export function useInbox() {
     (limitCount, observer) =>
       subscribeToInbox(firebase, { userId, limitCount }, observer),
   );
+  const conversations = addPendingConversations(documents ?? [], {
+    userId,
+    messageItems,
+  });
 
   return {
     ...listState,
-    entries: buildInboxEntries(documents ?? [], {
+    conversations,
+    entries: buildInboxEntries(conversations, {
       userId,
       blockedUserIds,
       mutationItems,

@@ -18,6 +18,7 @@ import {
   writeDocument,
 } from "../support/database";
 import { readPushes, waitForPushes } from "../support/pushInbox";
+import { renderApp } from "../support/renderApp";
 import { advanceClock } from "../support/testClock";
 import { pressButton } from "../support/userActions";
 import { waitUntil } from "../support/waitUntil";
@@ -193,6 +194,28 @@ describe("refusals", () => {
     await pressButton("Discard");
 
     expect(screen.queryByText("Hello")).toBeNull();
+  });
+
+  test("keeps a first message in the inbox while it waits, and reports its refusal there", async () => {
+    await createTestBlock(ben, ana);
+    const app = await renderApp({ user: ana, location: "/chat" });
+    await screen.findByText("No direct messages yet");
+    await app.disconnect();
+    await app.navigate(`/conversations/${conversationId}?displayName=Ben`);
+    await submitMessage("Hello");
+    await app.goBack();
+    expect(
+      await screen.findByRole("button", { name: "Ben" }),
+    ).toHaveTextContent(/Sending: Hello/);
+
+    await app.reconnect();
+
+    expect(await screen.findByText("Not sent: Hello")).toBeVisible();
+    await pressButton("Ben");
+    expect(await screen.findByRole("heading", { name: "Ben" })).toBeVisible();
+    expect(
+      screen.getByText("This person isn't taking messages."),
+    ).toBeVisible();
   });
 
   test("returns a message with a blocked term to the composer", async () => {

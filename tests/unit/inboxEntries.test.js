@@ -1,4 +1,7 @@
-import { buildInboxEntries } from "../../lib/chat/inboxEntries";
+import {
+  addPendingConversations,
+  buildInboxEntries,
+} from "../../lib/chat/inboxEntries";
 
 const CONVERSATION = {
   id: "ana_ben",
@@ -53,3 +56,18 @@ test.each([
     expect(listUnreadCounts({ mutationItems })).toEqual([expectedCount]);
   },
 );
+
+test("adds a direct conversation that only the outbox holds, once", () => {
+  const messageItems = ["ana_eve", "resort", "ana_ben", "ana_eve"].map(
+    (conversationId) => ({
+      payload: { conversationId, body: "Hello" },
+    }),
+  );
+
+  const conversations = addPendingConversations([CONVERSATION], {
+    userId: "ana",
+    messageItems,
+  });
+
+  expect(conversations.map(({ id }) => id)).toEqual(["ana_eve", "ana_ben"]);
+});
