@@ -145,7 +145,6 @@ export const SPACING = {
 /** Values of the `boxShadow` style. */
 export const SHADOWS = {
   large: "0 6px 20px rgba(0, 0, 0, 0.08)",
-  small: "0 2px 12px rgba(0, 0, 0, 0.06)",
 };
 
 export const MIN_TOUCH_SIZE = 44;

@@ -3,13 +3,9 @@ import { SPACING } from "../../lib/designTokens";
 import MenuRow from "../MenuRow";
 import SheetPanel from "./SheetPanel";
 
-export default function OptionSheet({ title, message, options, onResolve }) {
+export default function OptionSheet({ options, onResolve, ...panelProps }) {
   return (
-    <SheetPanel
-      title={title}
-      message={message}
-      onDismiss={() => onResolve(null)}
-    >
+    <SheetPanel {...panelProps} onDismiss={() => onResolve(null)}>
       <View>
         {options.map((option, index) => (
           <MenuRow

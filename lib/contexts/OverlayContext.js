@@ -16,7 +16,7 @@ export function useConfirmDialog() {
 }
 
 /**
- * Returns `selectOption({ title, message, options: [{ value, label, detail, icon, isDestructive }] })`,
+ * Returns `selectOption({ title, message, dismissLabel, options: [{ value, label, detail, icon, isDestructive }] })`,
  * which resolves to the selected `value`, or to null if the sheet is dismissed.
  */
 export function useOptionSheet() {

@@ -1,19 +1,29 @@
-const nameCollator = new Intl.Collator("en");
+import { normalizeSearchText } from "../../functions/domain/textSearch";
 
-function compareVenues(first, second) {
-  return (
-    Number(second.featured) - Number(first.featured) ||
-    nameCollator.compare(first.name, second.name)
-  );
+function compareSortKeys(first, second) {
+  return first.sortKey < second.sortKey ? -1 : 1;
+}
+
+/** Sorts by name, ignoring case and accents. */
+function sortByName(venues) {
+  return venues
+    .map((venue) => ({ venue, sortKey: normalizeSearchText(venue.name) }))
+    .sort(compareSortKeys)
+    .map(({ venue }) => venue);
+}
+
+export function selectFeaturedVenues(venues) {
+  return sortByName(venues.filter((venue) => venue.featured));
 }
 
 /** Returns the venues of `category` (all if it is null): featured ones first, then by name. */
 export function selectVenues(venues, category) {
-  return venues
-    .filter((venue) => category === null || venue.category === category)
-    .sort(compareVenues);
-}
-
-export function selectFeaturedVenues(venues) {
-  return venues.filter((venue) => venue.featured).sort(compareVenues);
+  const categoryVenues = venues.filter(
+    (venue) => category === null || venue.category === category,
+  );
+  const unfeaturedVenues = categoryVenues.filter((venue) => !venue.featured);
+  return [
+    ...selectFeaturedVenues(categoryVenues),
+    ...sortByName(unfeaturedVenues),
+  ];
 }
