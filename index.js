@@ -7,7 +7,8 @@ import { getAppSetting } from "./lib/appSettings";
 import { startCrashReporting } from "./lib/crashReporting/startCrashReporting";
 import { subscribeToReminderUpdates } from "./lib/notifications/reminderSync";
 
-startCrashReporting(Constants.expoConfig.extra.sentryDsn);
+const { extra, slug, version } = Constants.expoConfig;
+startCrashReporting({ dsn: extra.sentryDsn, release: `${slug}@${version}` });
 
 const services = createPhoneServices({
   firebase: createFirebaseClient({

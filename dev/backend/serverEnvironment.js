@@ -10,7 +10,7 @@ export function buildServerSettings({ host, ports }) {
     SIGN_IN_PAGE_URL: `http://${host}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/serveSignInPage`,
     SIGN_IN_HASH_KEY: "development-sign-in-hash-key",
     SUPPORT_EMAIL: "support@glendi.example",
-    FORECAST_URL: `http://${LOOPBACK_HOST}:${ports.forecast}`,
+    FORECAST_URL: `http://${LOOPBACK_HOST}:${ports.forecast}/v1/forecast`,
     PUSH_RELAY_URL: `http://${LOOPBACK_HOST}:${ports.pushRelay}`,
     PUSH_RELAY_TOKEN: "development-push-relay-token",
     OBJECT_STORE_URL: objectStoreUrl,

@@ -9,10 +9,11 @@ async function prepareEvent(event) {
 }
 
 /** Sends unhandled errors and those passed to `reportError` to the Sentry project `dsn`, if there is one. */
-export function startCrashReporting(dsn) {
+export function startCrashReporting({ dsn, release }) {
   if (!dsn) return;
   init({
     dsn,
+    release,
     beforeSend: prepareEvent,
     // The native SDKs store events while offline and send their own without calling beforeSend.
     enableNative: false,
