@@ -8,9 +8,8 @@ import FailedMutationPrompt from "../components/FailedMutationPrompt";
 import NotificationCoordinator from "../components/notifications/NotificationCoordinator";
 import OverlayProvider from "../components/overlays/OverlayProvider";
 import { AppearanceProvider } from "../lib/contexts/AppearanceContext";
-import { useLocalSetting } from "../lib/contexts/LocalSettingsContext";
 import { PlaybackProvider } from "../lib/contexts/PlaybackContext";
-import { useAccountState } from "../lib/contexts/SessionContext";
+import { useNeedsOnboarding } from "../lib/hooks/useNeedsOnboarding";
 import { useStackScreenOptions } from "../lib/hooks/useStackScreenOptions";
 
 // Puts the tabs under a screen that a link or a notification opens, so that Back leads to Home.
@@ -19,10 +18,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 function RootStack() {
   const screenOptions = useStackScreenOptions();
   const isMotionReduced = useReducedMotion();
-  const [hasCompletedOnboarding] = useLocalSetting("hasCompletedOnboarding");
-  // A mailed link can sign a user in on a first launch.
-  const isSignedIn = useAccountState() !== null;
-  const needsOnboarding = !hasCompletedOnboarding && !isSignedIn;
+  const needsOnboarding = useNeedsOnboarding();
   const modalOptions = {
     presentation: "fullScreenModal",
     animation: isMotionReduced ? "fade" : "slide_from_bottom",
@@ -30,9 +26,7 @@ function RootStack() {
 
   return (
     <Stack screenOptions={screenOptions}>
-      <Stack.Protected guard={!needsOnboarding} redirectTo="onboarding">
-        <Stack.Screen name="(tabs)" />
-      </Stack.Protected>
+      <Stack.Screen name="(tabs)" />
       <Stack.Protected guard={needsOnboarding} redirectTo="(tabs)">
         <Stack.Screen name="onboarding" />
       </Stack.Protected>

@@ -1,9 +1,11 @@
+import { Redirect } from "expo-router";
 import { BottomTabBar, Tabs } from "expo-router/js-tabs";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AppIcon from "../../components/AppIcon";
 import MiniPlayer from "../../components/music/MiniPlayer";
 import { FONT_FAMILIES, SPACING, TEXT_VARIANTS } from "../../lib/designTokens";
+import { useNeedsOnboarding } from "../../lib/hooks/useNeedsOnboarding";
 import { usePalette } from "../../lib/hooks/usePalette";
 import { useThemedStyles } from "../../lib/hooks/useThemedStyles";
 import { useUnreadMessageCount } from "../../lib/hooks/useUnreadMessageCount";
@@ -48,6 +50,11 @@ export default function TabBarLayout() {
   const styles = useThemedStyles(createStyles);
   const bottomPadding = Math.max(useSafeAreaInsets().bottom, SPACING.sm);
   const unreadMessageCount = useUnreadMessageCount();
+  const needsOnboarding = useNeedsOnboarding();
+
+  if (needsOnboarding) {
+    return <Redirect href="/onboarding" />;
+  }
 
   return (
     <Tabs
