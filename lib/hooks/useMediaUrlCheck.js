@@ -1,4 +1,4 @@
-import { loadMediaUrl } from "../editor/mediaLoading";
+import { loadMediaUrl } from "../playback/mediaLoading";
 import { useIsOffline } from "./useIsOffline";
 
 const MESSAGES_BY_OUTCOME = {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { createAudioPlayer } from "expo-audio";
-import { loadMediaUrl } from "../../lib/editor/mediaLoading";
+import { loadMediaUrl } from "../../lib/playback/mediaLoading";
 import { readCollection } from "../support/database";
 import {
   enterFieldTexts,
