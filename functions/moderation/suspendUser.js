@@ -1,5 +1,5 @@
 import { getAuth } from "firebase-admin/auth";
-import { FieldValue, getFirestore, Timestamp } from "firebase-admin/firestore";
+import { getFirestore, Timestamp } from "firebase-admin/firestore";
 import { onCall } from "firebase-functions/https";
 import * as v from "valibot";
 import { requireEditor } from "../common/callers.js";
@@ -10,7 +10,7 @@ import {
   computeSuspensionEnd,
   SUSPENSION_DURATIONS,
 } from "../domain/suspensionDuration.js";
-import { getSuspensionReference } from "./suspensions.js";
+import { buildSuspension, getSuspensionReference } from "./suspensions.js";
 import { requireTargetUser } from "./targetUser.js";
 
 const argumentsSchema = v.object({
@@ -40,12 +40,14 @@ export const suspendUser = onCall(async (request) => {
   await firestore
     .batch()
     .update(firestore.collection("users").doc(userId), { suspendedUntil })
-    .set(getSuspensionReference(email), {
-      userId,
-      displayName: user.displayName,
-      suspendedUntil,
-      createdAt: FieldValue.serverTimestamp(),
-    })
+    .set(
+      getSuspensionReference(email),
+      buildSuspension(email, {
+        userId,
+        displayName: user.displayName,
+        suspendedUntilMs,
+      }),
+    )
     .commit();
   return { suspendedUntil: suspendedUntilMs };
 });

@@ -45,8 +45,8 @@ async function deleteAndPurgeUser() {
   });
 }
 
-async function createReplacementUser() {
-  const authUser = await createTestAuthUser({ email: user.email });
+async function createReplacementUser(email = user.email) {
+  const authUser = await createTestAuthUser({ email });
   await callHandler(createUserProfile, authUser, {
     displayName: "Thomas",
     stayStart: null,
@@ -156,4 +156,29 @@ test("lifts a suspension while the address has no account", async () => {
   await liftAsEditor(suspension);
 
   expect(await readSuspendedUntil(await createReplacementUser())).toBeNull();
+});
+
+describe("a new account with a +tag alias of a suspended address", () => {
+  let suspension;
+  let aliasUser;
+
+  beforeEach(async () => {
+    suspension = await suspendAsEditor("week");
+    aliasUser = await createReplacementUser(user.email.replace("@", "+2@"));
+  });
+
+  test("is suspended until the same time", async () => {
+    expect(await readSuspendedUntil(aliasUser)).toBe(suspension.suspendedUntil);
+  });
+
+  test("has its own record, whose removal leaves the first account suspended", async () => {
+    const suspensions = await readCollection("suspensions");
+
+    await liftAsEditor(
+      suspensions.find(({ userId }) => userId === aliasUser.id),
+    );
+
+    expect(await readSuspendedUntil(aliasUser)).toBeNull();
+    expect(await readCollection("suspensions")).toEqual([suspension]);
+  });
 });
