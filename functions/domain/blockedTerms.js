@@ -9,6 +9,9 @@ export const MAX_BLOCKED_TERM_COUNT = 1000;
 export const MAX_TERM_LENGTH = 50;
 const MAX_INPUT_LENGTH = 5000;
 
+// Normalization drops symbols, so "a$$" would match every "a", and "$hit" every "hit".
+const EDGE_SYMBOL_PATTERN = /^[\p{S}@*#]|[\p{S}@*#]$/u;
+
 /** Returns the form in which terms are compared: the normalized words of `text`, joined by spaces. */
 export function normalizeTerm(text) {
   return splitSearchWords(text).join(" ");
@@ -51,6 +54,10 @@ export const termsTextSchema = v.pipe(
   v.everyItem(
     (term) => normalizeTerm(term) !== "",
     "Each term needs a letter or a digit.",
+  ),
+  v.everyItem(
+    (term) => !EDGE_SYMBOL_PATTERN.test(term),
+    "A term can't start or end with a symbol, because only its letters and digits are matched.",
   ),
   v.everyItem(
     (term) => term.length <= MAX_TERM_LENGTH,

@@ -36,6 +36,15 @@ test.each([
   expect(() => v.parse(termsTextSchema, text)).toThrow(expectedMessage);
 });
 
+test.each(["a$$", "$hit", "@ss", "c***"])(
+  "refuses %j, which would match a different word without its symbols",
+  (text) => {
+    expect(() => v.parse(termsTextSchema, text)).toThrow(
+      "A term can't start or end with a symbol",
+    );
+  },
+);
+
 test("every accepted term matches a sentence that contains it, and not an empty text", () => {
   fc.assert(
     fc.property(fc.string({ unit: "grapheme", minLength: 1 }), (text) => {
