@@ -3,24 +3,16 @@ import { buildMessageRows } from "../../lib/chat/messageRows";
 import { useSession } from "../../lib/contexts/SessionContext";
 import { SHADOWS, SPACING } from "../../lib/designTokens";
 import { useMessageActions } from "../../lib/hooks/useMessageActions";
-import {
-  AUTO_SCROLL_THRESHOLD,
-  useMessageListScroll,
-} from "../../lib/hooks/useMessageListScroll";
+import { useMessageListScroll } from "../../lib/hooks/useMessageListScroll";
 import PillButton from "../PillButton";
 import MessageRow from "./MessageRow";
-
-const POSITION_ANCHOR = {
-  minIndexForVisible: 0,
-  autoscrollToTopThreshold: AUTO_SCROLL_THRESHOLD,
-};
 
 /** Shows the `history` of useMessageHistory. It is an inverted FlatList, because FlashList jumps when older rows load. */
 export default function MessageList({ history, lastSentClientId, onEdit }) {
   const { messages, hasMore, isLoadingMore, loadMore } = history;
   const { userId, isEditor } = useSession();
   const { offerActions, runAction } = useMessageActions();
-  const { listRef, unseenCount, handleScroll, scrollToNewest } =
+  const { listRef, positionAnchor, unseenCount, handleScroll, scrollToNewest } =
     useMessageListScroll({ messages, userId, lastSentClientId });
 
   return (
@@ -42,7 +34,7 @@ export default function MessageList({ history, lastSentClientId, onEdit }) {
           />
         )}
         initialNumToRender={15}
-        maintainVisibleContentPosition={POSITION_ANCHOR}
+        maintainVisibleContentPosition={positionAnchor}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         onScroll={handleScroll}

@@ -3,7 +3,11 @@ import { useReducedMotion } from "react-native-reanimated";
 import { getNewestStoredTime } from "../chat/messageRows";
 
 /** Within this offset of the newest message, the list scrolls to each new one. */
-export const AUTO_SCROLL_THRESHOLD = 80;
+const AUTO_SCROLL_THRESHOLD = 80;
+const POSITION_ANCHOR = {
+  minIndexForVisible: 0,
+  autoscrollToTopThreshold: AUTO_SCROLL_THRESHOLD,
+};
 
 /** Tracks the inverted list of `messages`: `unseenCount` is how many have arrived since the user scrolled up. */
 export function useMessageListScroll({ messages, userId, lastSentClientId }) {
@@ -37,8 +41,13 @@ export function useMessageListScroll({ messages, userId, lastSentClientId }) {
             message.createdAt > lastSeenAt && message.senderId !== userId,
         );
 
+  // The anchor's automatic scroll is always animated. With no anchor, a new message appears without motion.
+  const positionAnchor =
+    isReducedMotion && lastSeenAt === null ? undefined : POSITION_ANCHOR;
+
   return {
     listRef,
+    positionAnchor,
     unseenCount: unseenMessages.length,
     handleScroll,
     scrollToNewest,
