@@ -1,5 +1,5 @@
 import { FieldValue, Timestamp, getFirestore } from "firebase-admin/firestore";
-import { GRPC_CODE, retryOnConflict } from "../common/conflicts.js";
+import { retryOnConflict } from "../common/conflicts.js";
 import { createPermissionError } from "../common/errors.js";
 import { computeKeyedHash } from "../common/keyedHash.js";
 import { MINUTE_MS } from "../domain/durations.js";
@@ -26,30 +26,55 @@ function isChallengeValid(snapshot) {
   return snapshot.exists && snapshot.get("expiresAt").toMillis() > Date.now();
 }
 
-/** Deletes the challenge. Returns false if a concurrent call deleted it first. */
-async function claimChallenge(reference) {
-  try {
-    await reference.delete({ exists: true });
-    return true;
-  } catch (error) {
-    if (error.code === GRPC_CODE.NOT_FOUND) {
-      return false;
-    }
-    throw error;
-  }
+/** True if `clientId` redeemed the challenge before, and is repeating a call whose response was lost. */
+function isRedeemedByClient(snapshot, clientId) {
+  return snapshot.get("redeemerHash") === computeKeyedHash(clientId);
 }
 
-/** Counts one attempt against each challenge of `email` that still accepts a code, and returns those challenges. */
-async function countCodeAttempt(email) {
+/** Fails if `snapshot` is no longer current, so call it inside retryOnConflict. */
+function markChallengeRedeemed(snapshot, clientId) {
+  return snapshot.ref.update(
+    { redeemerHash: computeKeyedHash(clientId), remainingAttemptCount: 0 },
+    { lastUpdateTime: snapshot.updateTime },
+  );
+}
+
+/** Binds the challenge to `clientId`. Returns false if it is invalid or another client redeemed it. */
+function claimChallenge(reference, clientId) {
+  return retryOnConflict(async () => {
+    const snapshot = await reference.get();
+    if (!isChallengeValid(snapshot)) {
+      return false;
+    }
+    if (snapshot.get("redeemerHash")) {
+      return isRedeemedByClient(snapshot, clientId);
+    }
+    await markChallengeRedeemed(snapshot, clientId);
+    return true;
+  });
+}
+
+async function listValidChallenges(email) {
   const { docs } = await getChallengeCollection()
     .where("emailHash", "==", computeKeyedHash(email))
     .get();
-  const challenges = docs.filter(
-    (snapshot) =>
-      isChallengeValid(snapshot) && snapshot.get("remainingAttemptCount") > 0,
+  return docs.filter(isChallengeValid);
+}
+
+/**
+ * Counts one attempt against each challenge of `email` that still accepts a code. Returns those
+ * challenges, and the ones that `clientId` redeemed.
+ */
+async function countCodeAttempt(email, clientId) {
+  const challenges = await listValidChallenges(email);
+  const openChallenges = challenges.filter(
+    (snapshot) => snapshot.get("remainingAttemptCount") > 0,
+  );
+  const redeemedChallenges = challenges.filter((snapshot) =>
+    isRedeemedByClient(snapshot, clientId),
   );
   const batch = getFirestore().batch();
-  for (const challenge of challenges) {
+  for (const challenge of openChallenges) {
     batch.update(
       challenge.ref,
       { remainingAttemptCount: FieldValue.increment(-1) },
@@ -57,7 +82,7 @@ async function countCodeAttempt(email) {
     );
   }
   await batch.commit();
-  return challenges;
+  return [...openChallenges, ...redeemedChallenges];
 }
 
 /** Stores one challenge per mail, so that a new request leaves earlier ones valid. `code` may be null. */
@@ -66,16 +91,19 @@ export async function storeChallenge({ email, code, linkToken }) {
     emailHash: computeKeyedHash(email),
     codeHash: code === null ? null : computeCodeHash(email, code),
     remainingAttemptCount: code === null ? 0 : MAX_CODE_ATTEMPTS,
+    redeemerHash: null,
     expiresAt: Timestamp.fromMillis(
       Date.now() + SIGN_IN_VALIDITY_MINUTES * MINUTE_MS,
     ),
   });
 }
 
-/** Consumes the challenge that matches `code`, or throws permission-denied. */
-export async function redeemCode(email, code) {
+/** Redeems the challenge that matches `code` for `clientId`, or throws permission-denied. */
+export async function redeemCode({ email, code, clientId }) {
   // The attempt is committed before the comparison, so parallel guesses cannot exceed MAX_CODE_ATTEMPTS.
-  const challenges = await retryOnConflict(() => countCodeAttempt(email));
+  const challenges = await retryOnConflict(() =>
+    countCodeAttempt(email, clientId),
+  );
   if (challenges.length === 0) {
     throw createPermissionError(
       "code-expired",
@@ -92,7 +120,7 @@ export async function redeemCode(email, code) {
       "code matches no valid sign-in code of email",
     );
   }
-  if (!(await claimChallenge(challenge.ref))) {
+  if (!(await claimChallenge(challenge.ref, clientId))) {
     throw createPermissionError(
       "code-expired",
       "code was redeemed by a concurrent call",
@@ -100,10 +128,10 @@ export async function redeemCode(email, code) {
   }
 }
 
-/** Consumes the challenge that matches `linkToken`, or throws permission-denied. */
-export async function redeemLinkToken(email, linkToken) {
-  const challenge = await getChallengeReference(email, linkToken).get();
-  if (!isChallengeValid(challenge) || !(await claimChallenge(challenge.ref))) {
+/** Redeems the challenge that matches `linkToken` for `clientId`, or throws permission-denied. */
+export async function redeemLinkToken({ email, linkToken, clientId }) {
+  const reference = getChallengeReference(email, linkToken);
+  if (!(await claimChallenge(reference, clientId))) {
     throw createPermissionError(
       "link-expired",
       "linkToken is unknown, expired or already redeemed",

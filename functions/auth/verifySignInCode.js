@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { getAuth } from "firebase-admin/auth";
 import { onCall } from "firebase-functions/https";
 import * as v from "valibot";
@@ -11,9 +12,14 @@ import { getAccountDeletionReference } from "../users/accountDeletions.js";
 import { createAuthUser, deleteAuthUser, findAuthUser } from "./authUsers.js";
 import { redeemCode, redeemLinkToken } from "./signInChallenges.js";
 
-const argumentsSchema = v.lazy((data) =>
-  data.linkToken ? linkCredentialsSchema : codeCredentialsSchema,
-);
+const argumentsSchema = v.intersect([
+  v.lazy((data) =>
+    data.linkToken ? linkCredentialsSchema : codeCredentialsSchema,
+  ),
+  v.object({
+    clientId: v.nullish(v.pipe(v.string(), v.uuid()), () => randomUUID()),
+  }),
+]);
 
 async function findOrCreateAuthUser(email) {
   const authUser = await findAuthUser({ email });
@@ -31,19 +37,19 @@ async function findOrCreateAuthUser(email) {
   return createAuthUser(email);
 }
 
-/** Exchanges a mailed code or link token for `customToken`. `profile` is null on a first sign-in. */
+/**
+ * Exchanges a mailed code or link token for `customToken`. `profile` is null on a first sign-in.
+ * Only a call with the same `clientId`, a random secret of the caller, can repeat the exchange.
+ */
 export const verifySignInCode = onCall(async (request) => {
-  const { email, code, linkToken } = parseArguments(
-    argumentsSchema,
-    request.data,
-  );
-  if (linkToken) {
-    await redeemLinkToken(email, linkToken);
+  const credentials = parseArguments(argumentsSchema, request.data);
+  if (credentials.linkToken) {
+    await redeemLinkToken(credentials);
   } else {
-    await redeemCode(email, code);
+    await redeemCode(credentials);
   }
 
-  const { uid } = await findOrCreateAuthUser(email);
+  const { uid } = await findOrCreateAuthUser(credentials.email);
   const [customToken, profile] = await Promise.all([
     getAuth().createCustomToken(uid),
     getUserDocument(uid),

@@ -21,7 +21,7 @@ export async function requestSignInCode(firebase, email) {
   }
 }
 
-/** `credentials` holds `email`, and `code` or `linkToken`. Returns `{ customToken, profile }`. */
+/** `credentials` holds `email`, `clientId`, and `code` or `linkToken`. Returns `{ customToken, profile }`. */
 export function verifySignInCode(firebase, credentials) {
   return callFunction(firebase, "verifySignInCode", credentials);
 }

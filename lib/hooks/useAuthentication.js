@@ -1,4 +1,5 @@
-import { useRef, useState } from "react";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 import { createUserProfile } from "../api/account";
 import { signInAuthUser, verifySignInCode } from "../api/signIn";
 import { useLocalSetting } from "../contexts/LocalSettingsContext";
@@ -10,21 +11,14 @@ export function useAuthentication() {
   const { firebase } = useServices();
   const { startSession } = useSessionActions();
   const [guestStay] = useLocalSetting("guestStay");
-  const [, saveRequest] = useLocalSetting("requestedSignIn");
+  const [storedClientId, saveClientId] = useLocalSetting("signInClientId");
   const [newUser, setNewUser] = useState(null);
-  // The server accepts a secret once, so a retry after Auth failed has to reuse the reply.
-  const repliesBySecretRef = useRef(new Map());
 
   async function verifyCredentials(credentials) {
-    const repliesBySecret = repliesBySecretRef.current;
-    const secret = `${credentials.email}:${credentials.code ?? credentials.linkToken}`;
-    if (!repliesBySecret.has(secret)) {
-      repliesBySecret.set(
-        secret,
-        await verifySignInCode(firebase, credentials),
-      );
-    }
-    return repliesBySecret.get(secret);
+    // Stored until the session starts, so that the same mail works after a lost response or a restart.
+    const clientId = storedClientId ?? randomUUID();
+    await saveClientId(clientId);
+    return verifySignInCode(firebase, { ...credentials, clientId });
   }
 
   async function submitCredentials(credentials) {
@@ -37,7 +31,6 @@ export function useAuthentication() {
       await startSession({ ...user, profile });
     } else {
       setNewUser(user);
-      saveRequest(null);
     }
   }
 

@@ -18,10 +18,12 @@ export function useSignInExit() {
   const isFocused = useIsFocused();
   const { isSignedIn } = useSession();
   const { stay, saveStay } = useStay();
-  const [guestStay] = useLocalSetting("guestStay");
+  const [guestStay, saveGuestStay] = useLocalSetting("guestStay");
+  const [, saveGuestDisplayName] = useLocalSetting("guestDisplayName");
   const [signInIntent, saveSignInIntent] = useLocalSetting("signInIntent");
   const [, saveRequest] = useLocalSetting("requestedSignIn");
-  const [hasCompletedOnboarding, saveHasCompletedOnboarding] = useLocalSetting(
+  const [, saveClientId] = useLocalSetting("signInClientId");
+  const [, saveHasCompletedOnboarding] = useLocalSetting(
     "hasCompletedOnboarding",
   );
   const returnPath = signInIntent?.returnPath ?? "/";
@@ -31,8 +33,12 @@ export function useSignInExit() {
     if (isCurrentStay(guestStay) && !isCurrentStay(stay)) {
       saveStay(guestStay);
     }
+    // They belong to this account now, and must not carry over to the next one on this phone.
+    saveGuestStay(null);
+    saveGuestDisplayName("");
     saveHasCompletedOnboarding(true);
     saveRequest(null);
+    saveClientId(null);
     router.dismissTo(returnPath);
   });
 
@@ -44,6 +50,6 @@ export function useSignInExit() {
 
   return function cancelSignIn() {
     saveSignInIntent(null);
-    router.dismissTo(hasCompletedOnboarding ? returnPath : "/onboarding");
+    router.dismissTo(returnPath);
   };
 }

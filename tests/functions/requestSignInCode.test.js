@@ -66,6 +66,7 @@ test("stores the address, the code and the link token only as hashes", async () 
       id: expect.not.stringContaining(linkToken),
       emailHash: expect.stringMatching(/^[\da-f]{64}$/),
       codeHash: expect.stringMatching(/^[\da-f]{64}$/),
+      redeemerHash: null,
       remainingAttemptCount: 5,
       expiresAt: expect.any(Number),
     },

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { getAuth } from "firebase-admin/auth";
 import { signInWithCustomToken } from "firebase/auth";
 import { requestSignInCode } from "../../functions/auth/requestSignInCode";
@@ -168,4 +169,33 @@ test("assigns a new user id to an address whose account was just deleted", async
   await callHandler(verifySignInCode, null, { email, code });
 
   expect((await getAuth().getUserByEmail(email)).uid).not.toBe(deletedUser.id);
+});
+
+describe("after a client has redeemed a mail", () => {
+  const clientId = randomUUID();
+
+  beforeEach(() => getOutcome({ email, code, clientId }));
+
+  test("accepts its code and link again from that client", async () => {
+    expect(await getOutcome({ email, code, clientId })).toBe("accepted");
+    expect(await getOutcome({ email, linkToken, clientId })).toBe("accepted");
+  });
+
+  test("refuses an incorrect code from that client", async () => {
+    expect(
+      await getOutcome({ email, code: getIncorrectCode(code), clientId }),
+    ).toBe("code-incorrect");
+  });
+
+  test("refuses its code from another client", async () => {
+    expect(await getOutcome({ email, code, clientId: randomUUID() })).toBe(
+      "code-expired",
+    );
+  });
+
+  test("refuses its code from that client after 10 minutes", async () => {
+    advanceClock(10 * MINUTE_MS);
+
+    expect(await getOutcome({ email, code, clientId })).toBe("code-expired");
+  });
 });

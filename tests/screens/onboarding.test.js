@@ -33,6 +33,17 @@ describe("onboarding", () => {
     expect(screen.getByText("9 – 16 Jul")).toBeOnTheScreen();
   });
 
+  test("does not replace a linked event when sign-in is closed", async () => {
+    const event = await createTestEvent();
+    const location = `/events/${event.id}`;
+    const app = await renderApp({ isFirstLaunch: true, location });
+    await pressButton("I'm going");
+
+    await pressButton("Continue as a guest");
+
+    await waitFor(() => expect(app.getPathname()).toBe(location));
+  });
+
   test("accepts an empty form", async () => {
     await renderApp({ isFirstLaunch: true });
     await pressButton("Get started");

@@ -6,6 +6,7 @@ import {
   requestMailFromOtherPhone,
   requestMailOnScreen,
   signInWithCode,
+  signOutOnScreen,
   submitEmail,
   submitNewProfile,
 } from "../support/accountActions";
@@ -154,10 +155,13 @@ test.each(["functions", "auth"])(
   },
 );
 
-test("resumes at the code step after a restart", async () => {
+test("accepts the same code after a lost response and a restart", async () => {
   const user = await createTestUser();
   const app = await openSignIn();
   const { code } = await requestMailOnScreen(user.email);
+  const responseDrop = app.dropNextResponse("verifySignInCode");
+  await enterSignInCode(code);
+  await responseDrop;
 
   await app.restart({ location: "/profile" });
   await pressButton("Sign in");
@@ -201,9 +205,26 @@ test("replaces a returning user's past stay with the guest's", async () => {
   );
 });
 
+test("refuses a used code after a sign-out on the same phone", async () => {
+  const user = await createTestUser();
+  const app = await openSignIn();
+  const { code } = await requestMailOnScreen(user.email);
+  await enterSignInCode(code);
+  await findSignOutButton();
+  await signOutOnScreen(app);
+  await pressButton("Sign in");
+  await submitEmail(user.email);
+
+  await enterSignInCode(code);
+
+  expect(await screen.findByRole("alert")).toHaveTextContent(/^That code /);
+});
+
 describe("a first sign-in", () => {
+  let app;
+
   beforeEach(async () => {
-    await openSignIn({
+    app = await openSignIn({
       localSettings: { guestDisplayName: "Ana", guestStay: GUEST_STAY },
     });
     await signInWithCode(createTestEmail());
@@ -216,6 +237,16 @@ describe("a first sign-in", () => {
     expect(await readCollection("users")).toMatchObject([
       { displayName: "Ana", ...GUEST_STAY },
     ]);
+  });
+
+  test("leaves neither the name nor the stay for the next user of the phone", async () => {
+    await submitNewProfile();
+    await findSignOutButton();
+
+    await signOutOnScreen(app);
+
+    expect(screen.getByText("You're a guest")).toBeOnTheScreen();
+    expect(screen.getByText("Add your dates")).toBeOnTheScreen();
   });
 
   test("requires a name, the age confirmation and the community rules", async () => {

@@ -83,7 +83,9 @@ test("shows the address and waits for confirmation if another phone requested th
   await pressButton("Continue as a guest");
 
   await screen.findByTestId("tab-index");
-  expect(await readCollection("signInChallenges")).toHaveLength(1);
+  expect(await readCollection("signInChallenges")).toMatchObject([
+    { redeemerHash: null },
+  ]);
 });
 
 describe("on a first launch", () => {

@@ -53,7 +53,11 @@ const SERIES_SCHEDULE = {
 
 const GUEST_CASES = [
   ["requestSignInCode", { email: EMAIL }],
-  ["verifySignInCode", { email: EMAIL, code: "123456" }],
+  [
+    "verifySignInCode",
+    { email: EMAIL, code: "123456", clientId: randomUUID() },
+    ["clientId"],
+  ],
   ["verifySignInCode", { email: EMAIL, linkToken: "a".repeat(64) }],
   ["deletePushToken", { pushToken: "token" }],
 ];
