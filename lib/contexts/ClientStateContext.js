@@ -3,7 +3,6 @@ import { randomUUID } from "expo-crypto";
 import { createContext, useContext, useEffect, useState } from "react";
 import { useReconnection } from "../hooks/useReconnection";
 import { createClientState } from "../offline/clientState";
-import { reportError } from "../reportError";
 import { LocalSettingsContext } from "./LocalSettingsContext";
 import { useServices } from "./ServicesContext";
 import { SessionContext } from "./SessionContext";
@@ -44,11 +43,7 @@ export function ClientStateProvider({ children }) {
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
-    // The app opens even if AsyncStorage fails, because the emergency numbers must stay reachable.
-    clientState
-      .loadState()
-      .catch(reportError)
-      .then(() => setIsLoaded(true));
+    clientState.loadState().then(() => setIsLoaded(true));
   }, [clientState]);
 
   return isLoaded ? (

@@ -75,14 +75,18 @@ export function createClientState({ services, storage, createId }) {
     }
   });
 
-  /** Reads AsyncStorage only; it never waits for the network or for Auth. */
+  /**
+   * Reads AsyncStorage only; it never waits for the network or for Auth. A part that fails is reported
+   * and the others still load, because the emergency numbers must stay reachable.
+   */
   async function loadState() {
-    await Promise.all([
+    const loads = [
       localSettings.loadSettings(),
       session.loadSession(),
       forecastCache.loadCache(),
       ...guideSyncs.map((sync) => sync.loadCache()),
-    ]);
+    ];
+    await Promise.all(loads.map((load) => load.catch(reportError)));
   }
 
   function startSync() {

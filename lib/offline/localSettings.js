@@ -11,6 +11,7 @@ const DEFAULT_SETTINGS = {
   accommodationLocation: null,
   signInIntent: null,
   requestedSignIn: null,
+  signInClientId: null,
   openPickerPurpose: null,
   pushRegistration: null,
   hasRequestedNotificationPermission: false,
@@ -19,17 +20,28 @@ const DEFAULT_SETTINGS = {
 /** The settings that belong to the phone and not to an account. */
 export function createLocalSettings(storage) {
   const store = createStore(DEFAULT_SETTINGS);
+  const changedSettings = {};
+  let isLoaded = false;
 
   async function loadSettings() {
-    mergeState(store, await readStoredValue(storage, SETTINGS_KEY));
+    const storedSettings = await readStoredValue(storage, SETTINGS_KEY);
+    mergeState(store, { ...storedSettings, ...changedSettings });
+    isLoaded = true;
+  }
+
+  async function writeSettings() {
+    // After a failed read the store holds defaults, which must not replace the stored settings.
+    if (!isLoaded) {
+      await loadSettings();
+    }
+    await writeDurableValue(storage, SETTINGS_KEY, store.getState());
   }
 
   /** Applies `value` at once. If the write fails, the next successful one stores it. */
   function saveSetting(name, value) {
-    mergeState(store, { [name]: value });
-    return writeDurableValue(storage, SETTINGS_KEY, store.getState()).catch(
-      reportError,
-    );
+    changedSettings[name] = value;
+    mergeState(store, changedSettings);
+    return writeSettings().catch(reportError);
   }
 
   return { store, loadSettings, saveSetting };
