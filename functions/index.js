@@ -1,11 +1,13 @@
 import "./globalOptions.js";
 
+export { deleteAbandonedAuthUsers } from "./auth/deleteAbandonedAuthUsers.js";
 export { requestSignInCode } from "./auth/requestSignInCode.js";
 export { verifySignInCode } from "./auth/verifySignInCode.js";
 export { copyProfileChange } from "./chat/copyProfileChange.js";
 export { createChatMessage } from "./chat/createChatMessage.js";
 export { markConversationRead } from "./chat/markConversationRead.js";
 export { deleteContent } from "./content/deleteContent.js";
+export { deleteUnusedContentImages } from "./content/deleteUnusedContentImages.js";
 export { reorderContent } from "./content/reorderContent.js";
 export { saveContent } from "./content/saveContent.js";
 export { saveEventSeries } from "./content/saveEventSeries.js";
@@ -27,6 +29,7 @@ export { resolveReports } from "./moderation/resolveReports.js";
 export { suspendUser } from "./moderation/suspendUser.js";
 export { deletePushToken } from "./notifications/deletePushToken.js";
 export { savePushToken } from "./notifications/savePushToken.js";
+export { sendDeferredReportPush } from "./notifications/sendDeferredReportPush.js";
 export { sendDirectMessagePush } from "./notifications/sendDirectMessagePush.js";
 export { sendEventChangePush } from "./notifications/sendEventChangePush.js";
 export { sendNewReportPush } from "./notifications/sendNewReportPush.js";

@@ -21,6 +21,7 @@ export const PRIVACY_NOTICE_SECTIONS = [
     heading: "Without an account",
     paragraphs: [
       "You can use the guide without telling us who you are. The name and stay dates you enter are kept on your phone until you sign in.",
+      "If you confirm your email address but don't finish creating an account, we erase the address within a few days.",
     ],
   },
   {
