@@ -41,7 +41,7 @@ export default function PhotoFeedViewer({ feed, initialPhotoId }) {
   if (index === -1) {
     return (
       <ScreenContainer header={<ScreenHeader isModal title="Photo" />}>
-        {feed.isLoading ? (
+        {feed.isLoading || feed.isLoadingMore ? (
           <SkeletonList label="Loading photo" rowCount={1} />
         ) : (
           <EmptyListNotice

@@ -34,7 +34,7 @@ export default function PhotoGridScreen({
 
   function handleQueue() {
     closeSheet();
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToTop({ animated: false });
   }
 
   return (

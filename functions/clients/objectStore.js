@@ -1,6 +1,7 @@
 import { AwsClient } from "aws4fetch";
 import { createUnavailableError } from "../common/errors.js";
 import { getSetting } from "../common/settings.js";
+import { splitIntoChunks } from "../domain/chunks.js";
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const RETRY_COUNT = 2;
@@ -103,10 +104,8 @@ export function createObjectStore({
     },
 
     async deleteObjects(keys) {
-      for (let index = 0; index < keys.length; index += PARALLEL_DELETE_COUNT) {
-        await Promise.all(
-          keys.slice(index, index + PARALLEL_DELETE_COUNT).map(deleteObject),
-        );
+      for (const keyChunk of splitIntoChunks(keys, PARALLEL_DELETE_COUNT)) {
+        await Promise.all(keyChunk.map(deleteObject));
       }
     },
 

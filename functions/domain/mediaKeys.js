@@ -4,6 +4,7 @@
 import * as v from "valibot";
 
 export const UPLOAD_ROOT_PREFIX = "uploads/";
+export const CONTENT_IMAGE_ROOT_PREFIX = "media/content/";
 
 export const objectKeySchema = v.pipe(v.string(), v.maxLength(300));
 
@@ -29,7 +30,7 @@ export function buildAvatarPrefix(userId, clientId) {
 
 /** Guide images belong to the guide, so they outlive the account of the editor who added them. */
 export function buildContentImagePrefix(clientId) {
-  return `media/content/${clientId}/`;
+  return `${CONTENT_IMAGE_ROOT_PREFIX}${clientId}/`;
 }
 
 export function buildMediaUrl(mediaBaseUrl, key) {

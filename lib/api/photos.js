@@ -1,4 +1,5 @@
 import { collection, limit, orderBy, query, where } from "firebase/firestore";
+import { splitIntoChunks } from "../../functions/domain/chunks";
 import { MAX_REVIEW_PHOTO_COUNT } from "../../functions/domain/photoLimits";
 import { callFunction } from "./callFunction";
 import { createRefusalError } from "./errors";
@@ -50,9 +51,9 @@ export async function reviewPhotos(firebase, { photos, status }) {
     objectKey,
   }));
   let totalReviewedCount = 0;
-  for (let index = 0; index < reviews.length; index += MAX_REVIEW_PHOTO_COUNT) {
+  for (const reviewChunk of splitIntoChunks(reviews, MAX_REVIEW_PHOTO_COUNT)) {
     const { reviewedCount } = await callFunction(firebase, "reviewPhotos", {
-      photos: reviews.slice(index, index + MAX_REVIEW_PHOTO_COUNT),
+      photos: reviewChunk,
       status,
     });
     totalReviewedCount += reviewedCount;

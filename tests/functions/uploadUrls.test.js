@@ -1,16 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { startFakeObjectStore } from "../../dev/backend/fakeObjectStore";
 import { HOUR_MS } from "../../functions/domain/durations";
 import { buildUploadKey } from "../../functions/domain/mediaKeys";
 import { createUploadUrl } from "../../functions/photos/createUploadUrl";
 import { deleteStaleObjects } from "../../functions/photos/deleteStaleObjects";
 import { deleteUpload } from "../../functions/photos/deleteUpload";
 import { callHandler } from "../support/callHandler";
-import { addTestCleanup } from "../support/testCleanup";
+import { startInProcessObjectStore } from "../support/inProcessObjectStore";
 import { advanceClock } from "../support/testClock";
 import { createTestUser } from "../support/testData";
 import { listUserKeys, putTestUpload } from "../support/testPhotos";
-import { overrideSetting } from "../support/testSettings";
 
 function requestUploadUrl(user, overrides) {
   return callHandler(createUploadUrl, user, {
@@ -95,18 +93,7 @@ describe.each(Object.entries({ createUploadUrl, deleteUpload }))(
 );
 
 describe("deleteStaleObjects", () => {
-  // A store in this process shares the advanced clock.
-  beforeEach(async () => {
-    const store = await startFakeObjectStore({
-      host: "127.0.0.1",
-      port: 0,
-      region: process.env.OBJECT_STORE_REGION,
-      accessKeyId: process.env.OBJECT_STORE_ACCESS_KEY_ID,
-      secretAccessKey: process.env.OBJECT_STORE_SECRET_ACCESS_KEY,
-    });
-    addTestCleanup(store.close);
-    overrideSetting("OBJECT_STORE_URL", store.url);
-  });
+  beforeEach(startInProcessObjectStore);
 
   test.each([
     [23, 1],

@@ -55,6 +55,20 @@ export async function createTestPhoto({ id = randomUUID(), ...fields } = {}) {
   return { id, ...photo };
 }
 
+/** Creates photos captioned "1", "2" and so on, from the newest to the oldest. */
+export function createNumberedPhotos(photoCount, fields) {
+  const nowMs = Date.now();
+  return Promise.all(
+    Array.from({ length: photoCount }, (_, index) =>
+      createTestPhoto({
+        caption: String(index + 1),
+        createdAt: nowMs - (index + 1) * 1000,
+        ...fields,
+      }),
+    ),
+  );
+}
+
 /** Returns `{ avatarUrl }`. */
 export async function saveTestAvatar(user, upload) {
   return callHandler(saveAvatar, user, {
