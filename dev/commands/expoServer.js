@@ -28,6 +28,7 @@ export function startExpoServer({
       cwd: REPOSITORY_ROOT,
       stdio: ["ignore", "pipe", "pipe"],
       env: {
+        EXPO_OFFLINE: "1",
         ...process.env,
         NODE_ENV: isProductionMode ? "production" : "development",
         // Metro calls Promise.withResolvers, which Node 20 lacks.
@@ -35,7 +36,6 @@ export function startExpoServer({
           "--require core-js/actual/promise/with-resolvers --dns-result-order=ipv4first",
         EXPO_NO_TELEMETRY: "1",
         EXPO_NO_TYPESCRIPT_SETUP: "1",
-        EXPO_OFFLINE: "1",
         EXPO_UNSTABLE_HEADLESS: "1",
         REACT_NATIVE_PACKAGER_HOSTNAME: lanHost,
       },

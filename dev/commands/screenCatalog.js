@@ -9,6 +9,7 @@ const GUEST_ROUTES = [
   "/community-rules",
   "/privacy",
   "/editor",
+  "/+not-found",
 ];
 
 const HOLIDAYMAKER_ROUTES = [

@@ -12,6 +12,7 @@ const COLLECTION_NAMES_BY_FILE = {
   "functions/content/deleteContent.js": "events",
   "functions/content/eventDocuments.js": "events",
   "functions/events/listAttendees.js": "attendance",
+  "functions/notifications/sendDeferredReportPush.js": "reports",
   "lib/api/conversations.js": "conversations",
   "lib/api/moderation.js": "reports",
   "lib/api/photos.js": "photos",
