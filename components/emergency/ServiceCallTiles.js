@@ -1,48 +1,30 @@
 import { StyleSheet, View } from "react-native";
+import { getCallServices } from "../../lib/callServices";
 import { RADII, SPACING } from "../../lib/designTokens";
 import { useOptionSheet } from "../../lib/contexts/OverlayContext";
 import { useDialConfirmation } from "../../lib/hooks/useDialConfirmation";
 import { useGuideCollection } from "../../lib/hooks/useGuideCollection";
-import { getLocalNumbers, NATIONAL_NUMBERS } from "../../lib/usefulNumbers";
 import AppText from "../AppText";
 import IconTile from "../IconTile";
 import SurfaceCard from "../SurfaceCard";
-
-/** Before the first sync there are no local numbers: the ambulance replaces the medical centre, and there is no taxi. */
-function getCallServices(usefulNumbers) {
-  const medicalNumbers = getLocalNumbers(usefulNumbers, "medical");
-  return [
-    { label: "Police", icon: "shield", entries: [NATIONAL_NUMBERS.police] },
-    medicalNumbers.length > 0
-      ? { label: "Medical centre", icon: "medkit", entries: medicalNumbers }
-      : {
-          label: "Ambulance",
-          icon: "medkit",
-          entries: [NATIONAL_NUMBERS.ambulance],
-        },
-    {
-      label: "Taxi",
-      icon: "car",
-      entries: getLocalNumbers(usefulNumbers, "transport"),
-    },
-  ].filter((service) => service.entries.length > 0);
-}
 
 export default function ServiceCallTiles() {
   const { documents } = useGuideCollection("usefulNumbers");
   const selectOption = useOptionSheet();
   const confirmAndDial = useDialConfirmation();
 
-  function selectEntry({ icon, entries }) {
+  async function selectEntry({ icon, entries }) {
     const options = entries.map((entry) => ({
       value: entry.id,
       label: entry.label,
       detail: entry.note ?? entry.phone,
       icon,
     }));
-    return selectOption({ title: "Who do you want to call?", options }).then(
-      (id) => entries.find((entry) => entry.id === id),
-    );
+    const id = await selectOption({
+      title: "Who do you want to call?",
+      options,
+    });
+    return entries.find((entry) => entry.id === id);
   }
 
   async function callService(service) {
