@@ -1,6 +1,6 @@
 import { formatCoordinates } from "../functions/domain/coordinates";
 import { getDistanceMeters } from "../functions/domain/geography";
-import { formatRelativePosition } from "./locationLabels";
+import { formatDistance, formatRelativePosition } from "./locationLabels";
 
 /** A venue that is farther away would mislead whoever is looking for the user. */
 const MAX_LANDMARK_DISTANCE_METERS = 3000;
@@ -26,4 +26,8 @@ export function buildPositionMessage(coordinates, nearestVenue) {
     return positionText;
   }
   return `I'm about ${formatRelativePosition(nearestVenue, coordinates)} of ${nearestVenue.name}. ${positionText}`;
+}
+
+export function buildApproximatePositionMessage(approximateFix) {
+  return `I'm within about ${formatDistance(approximateFix.accuracyMeters)} of ${formatCoordinates(approximateFix)}`;
 }

@@ -30,13 +30,13 @@ export default function AccommodationRow({ coordinates }) {
       title={accommodationLocation.name}
       accessibilityLabel={`${accommodationLocation.name}, ${directionText}`}
       onPress={() =>
-        router.push({
+        router.navigate({
           pathname: "/map",
           params: { showsAccommodation: "true" },
         })
       }
     >
-      <AppText variant={coordinates ? "title" : "detailBold"} color="accent">
+      <AppText variant={coordinates ? "figure" : "detailBold"} color="accent">
         {directionText}
       </AppText>
       {coordinates && (

@@ -11,18 +11,18 @@ import {
   formatRelativePosition,
 } from "../../lib/locationLabels";
 import {
+  buildApproximatePositionMessage,
   buildPositionMessage,
   findNearestVenue,
 } from "../../lib/positionReport";
 import AppText from "../AppText";
+import ApproximateFixNotice from "../map/ApproximateFixNotice";
 import LocationAccessNotice from "../map/LocationAccessNotice";
 import PillButton from "../PillButton";
 import SurfaceCard from "../SurfaceCard";
 
-function PositionDetails({ coordinates }) {
-  const { documents: venues } = useGuideCollection("venues");
+function PositionCard({ coordinates, shareMessage, children }) {
   const shareText = useTextSharing();
-  const nearestVenue = findNearestVenue(venues, coordinates);
 
   return (
     <SurfaceCard style={styles.card}>
@@ -34,6 +34,25 @@ function PositionDetails({ coordinates }) {
           {formatCoordinates(coordinates)}
         </AppText>
       </View>
+      {children}
+      <PillButton
+        icon="share-outline"
+        label="Send my location"
+        onPress={() => shareText(shareMessage)}
+      />
+    </SurfaceCard>
+  );
+}
+
+function PrecisePositionCard({ coordinates }) {
+  const { documents: venues } = useGuideCollection("venues");
+  const nearestVenue = findNearestVenue(venues, coordinates);
+
+  return (
+    <PositionCard
+      coordinates={coordinates}
+      shareMessage={buildPositionMessage(coordinates, nearestVenue)}
+    >
       {nearestVenue ? (
         <View>
           <AppText variant="detail" color="secondaryText">
@@ -46,21 +65,14 @@ function PositionDetails({ coordinates }) {
       ) : (
         <AppText variant="figure">{`You're ${formatRelativePosition(RESORT.center, coordinates)} of the centre of ${RESORT.name}.`}</AppText>
       )}
-      <PillButton
-        icon="share-outline"
-        label="Send my location"
-        onPress={() =>
-          shareText(buildPositionMessage(coordinates, nearestVenue))
-        }
-      />
-    </SurfaceCard>
+    </PositionCard>
   );
 }
 
 /** `userLocation` is the result of useUserLocation. */
 export default function CurrentPositionCard({ userLocation }) {
   const palette = usePalette();
-  const { coordinates, isWatching } = userLocation;
+  const { coordinates, approximateFix, isWatching } = userLocation;
 
   if (!isWatching) {
     return (
@@ -68,6 +80,16 @@ export default function CurrentPositionCard({ userLocation }) {
         access={userLocation}
         purpose="to see your coordinates and the nearest place"
       />
+    );
+  }
+  if (approximateFix) {
+    return (
+      <PositionCard
+        coordinates={approximateFix}
+        shareMessage={buildApproximatePositionMessage(approximateFix)}
+      >
+        <ApproximateFixNotice accuracyMeters={approximateFix.accuracyMeters} />
+      </PositionCard>
     );
   }
   if (!coordinates) {
@@ -80,7 +102,7 @@ export default function CurrentPositionCard({ userLocation }) {
       </SurfaceCard>
     );
   }
-  return <PositionDetails coordinates={coordinates} />;
+  return <PrecisePositionCard coordinates={coordinates} />;
 }
 
 const styles = StyleSheet.create({

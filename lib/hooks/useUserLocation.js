@@ -11,13 +11,23 @@ const WATCH_OPTIONS = {
   mayShowUserSettingsDialog: false,
 };
 
+/** GPS and Wi-Fi fixes are within this. A cell fix, or any fix without the "precise" permission, can be kilometres out. */
+const MAX_PRECISE_ACCURACY_METERS = 150;
+const NO_FIX = { coordinates: null, approximateFix: null };
+
+function classifyFix({ latitude: lat, longitude: lon, accuracy }) {
+  return accuracy > MAX_PRECISE_ACCURACY_METERS
+    ? { ...NO_FIX, approximateFix: { lat, lon, accuracyMeters: accuracy } }
+    : { ...NO_FIX, coordinates: { lat, lon } };
+}
+
 /**
- * Returns useLocationPermission's fields, `isWatching` and `coordinates`, which is null until there is a fix.
- * The position is read only while the screen is focused.
+ * Returns useLocationPermission's fields, `isWatching`, and the latest fix: as `coordinates` if it is precise enough
+ * for distances within the resort, otherwise as `approximateFix`. The position is read only while the screen is focused.
  */
 export function useUserLocation(options) {
   const permission = useLocationPermission(options);
-  const [coordinates, setCoordinates] = useState(null);
+  const [fix, setFix] = useState(NO_FIX);
   const isWatching =
     useIsFocused() &&
     permission.permissionStatus === "granted" &&
@@ -29,16 +39,15 @@ export function useUserLocation(options) {
     }
     const subscriptionPromise = watchPositionAsync(
       WATCH_OPTIONS,
-      ({ coords }) =>
-        setCoordinates({ lat: coords.latitude, lon: coords.longitude }),
+      ({ coords }) => setFix(classifyFix(coords)),
     ).catch(reportError);
 
     return () => {
       subscriptionPromise.then((subscription) => subscription?.remove());
       // The user may be somewhere else by the time the screen is shown again.
-      setCoordinates(null);
+      setFix(NO_FIX);
     };
   }, [isWatching]);
 
-  return { ...permission, isWatching, coordinates };
+  return { ...permission, ...fix, isWatching };
 }

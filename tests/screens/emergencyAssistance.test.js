@@ -159,3 +159,34 @@ test.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+describe("a fix that is accurate to 2 km", () => {
+  const APPROXIMATE_STATE = {
+    status: "granted",
+    coordinates: USER_COORDINATES,
+    accuracyMeters: 2000,
+  };
+
+  test("has a warning in place of the nearest venue", async () => {
+    setLocationState(APPROXIMATE_STATE);
+
+    await renderOfflineScreen();
+
+    expect(
+      await screen.findByText("Your position could be 2.0 km out"),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText(/^Nearest place/)).toBeNull();
+  });
+
+  test("is shared with its accuracy", async () => {
+    const shareSpy = jest.spyOn(Share, "share").mockResolvedValue({});
+    setLocationState(APPROXIMATE_STATE);
+    await renderApp({ location: LOCATION });
+
+    await pressButton("Send my location");
+
+    expect(shareSpy).toHaveBeenCalledWith({
+      message: "I'm within about 2.0 km of 39.38712, 20.11345",
+    });
+  });
+});

@@ -3,6 +3,7 @@ const DEFAULT_STATE = {
   requestResult: "denied",
   isServiceEnabled: true,
   coordinates: null,
+  accuracyMeters: 10,
 };
 
 let state = DEFAULT_STATE;
@@ -21,7 +22,7 @@ function getPermissionResponse() {
 function getPosition() {
   const { lat, lon } = state.coordinates;
   return {
-    coords: { latitude: lat, longitude: lon, accuracy: 10 },
+    coords: { latitude: lat, longitude: lon, accuracy: state.accuracyMeters },
     timestamp: Date.now(),
   };
 }
