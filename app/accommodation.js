@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import * as v from "valibot";
-import LocationAccessNotice from "../components/map/LocationAccessNotice";
+import CurrentPositionControl from "../components/map/CurrentPositionControl";
 import MapSurface from "../components/map/MapSurface";
 import PillButton from "../components/PillButton";
 import RoundIconButton from "../components/RoundIconButton";
@@ -12,8 +12,7 @@ import TextField from "../components/TextField";
 import { createTextSchema } from "../functions/domain/fieldSchemas";
 import { useLocalSetting } from "../lib/contexts/LocalSettingsContext";
 import { useConfirmDialog } from "../lib/contexts/OverlayContext";
-import { SHADOWS } from "../lib/designTokens";
-import { useBackNavigation } from "../lib/hooks/useBackNavigation";
+import { useFormExit } from "../lib/hooks/useFormExit";
 import { usePalette } from "../lib/hooks/usePalette";
 import { useUserLocation } from "../lib/hooks/useUserLocation";
 import { ACCOMMODATION_PIN_ID, createAccommodationPin } from "../lib/mapPins";
@@ -24,12 +23,12 @@ const nameSchema = createTextSchema({ minLength: 0, maxLength: 40 });
 
 export default function AccommodationScreen() {
   const palette = usePalette();
-  const navigateBack = useBackNavigation();
   const requestConfirmation = useConfirmDialog();
   const [accommodationLocation, saveAccommodationLocation] = useLocalSetting(
     "accommodationLocation",
   );
-  const [nameText, setNameText] = useState(accommodationLocation?.name ?? "");
+  const savedName = accommodationLocation?.name ?? "";
+  const [nameText, setNameText] = useState(savedName);
   const [tappedCoordinates, setTappedCoordinates] = useState(
     accommodationLocation,
   );
@@ -40,10 +39,11 @@ export default function AccommodationScreen() {
 
   const coordinates =
     (usesCurrentPosition && userLocation.coordinates) || tappedCoordinates;
-  const isAwaitingFix =
-    usesCurrentPosition && userLocation.isWatching && !userLocation.coordinates;
   const nameResult = v.safeParse(nameSchema, nameText);
   const name = (nameResult.success && nameResult.output) || DEFAULT_NAME;
+  const closeForm = useFormExit(
+    nameText !== savedName || coordinates !== accommodationLocation,
+  );
 
   function handleMapPress(nextCoordinates) {
     Keyboard.dismiss();
@@ -53,7 +53,7 @@ export default function AccommodationScreen() {
 
   function saveAndClose(nextLocation) {
     saveAccommodationLocation(nextLocation);
-    navigateBack();
+    closeForm();
   }
 
   async function confirmRemoval() {
@@ -85,18 +85,14 @@ export default function AccommodationScreen() {
       <TextField
         label="Name"
         placeholder={DEFAULT_NAME}
-        hint="Tap the map to place the pin."
+        hint={`Tap the map to ${coordinates ? "move" : "place"} the pin.`}
+        autoCapitalize="words"
+        autoCorrect={false}
         returnKeyType="done"
         value={nameText}
         onValueChange={setNameText}
         errorMessage={nameResult.issues?.[0].message}
       />
-      {usesCurrentPosition && (
-        <LocationAccessNotice
-          access={userLocation}
-          purpose="to place the pin where you are"
-        />
-      )}
     </ScreenHeader>
   );
   const footer = (
@@ -122,13 +118,10 @@ export default function AccommodationScreen() {
         focusCoordinates={coordinates}
         onMapPress={handleMapPress}
       >
-        <PillButton
-          variant="control"
-          icon="locate"
-          label="Use my position"
-          isBusy={isAwaitingFix}
+        <CurrentPositionControl
+          userLocation={userLocation}
+          isRequested={usesCurrentPosition}
           onPress={() => setUsesCurrentPosition(true)}
-          style={styles.positionButton}
         />
       </MapSurface>
     </ScreenContainer>
@@ -137,5 +130,4 @@ export default function AccommodationScreen() {
 
 const styles = StyleSheet.create({
   saveButton: { flex: 1 },
-  positionButton: { alignSelf: "center", boxShadow: SHADOWS.large },
 });

@@ -45,6 +45,8 @@ export default function MapScreen() {
   );
   const selectedAccommodation =
     selectedPinId === ACCOMMODATION_PIN_ID ? accommodationLocation : null;
+  const selectedLocation = selectedVenue ?? selectedAccommodation;
+  const userFix = userLocation.coordinates ?? userLocation.approximateFix;
 
   function selectPin(pinId) {
     setSelectedPinId(pinId);
@@ -54,14 +56,14 @@ export default function MapScreen() {
   function showAccommodation() {
     selectPin(ACCOMMODATION_PIN_ID);
     if (!accommodationLocation) {
-      router.push("/accommodation");
+      router.navigate("/accommodation");
     }
   }
 
   function centerOnUser() {
     setSelectedPinId(null);
     // A new object moves the camera again, even if the user has not moved.
-    setCenteredCoordinates({ ...userLocation.coordinates });
+    setCenteredCoordinates({ ...userFix });
   }
 
   const header = (
@@ -76,11 +78,6 @@ export default function MapScreen() {
       }
     >
       <VenueCategoryChips value={category} onValueChange={setCategory} />
-      <LocationAccessNotice
-        access={userLocation}
-        purpose="to see yourself on the map"
-      />
-      <OfflineNotice isOffline={venues.isOffline} syncedAt={venues.syncedAt} />
     </ScreenHeader>
   );
 
@@ -89,16 +86,14 @@ export default function MapScreen() {
       <MapSurface
         pins={[...visibleVenues.map(createVenuePin), ...accommodationPins]}
         selectedPinId={selectedPinId}
-        focusCoordinates={
-          selectedVenue ?? selectedAccommodation ?? centeredCoordinates
-        }
+        focusCoordinates={selectedLocation ?? centeredCoordinates}
         showsUserLocation={
           isFocused && userLocation.permissionStatus === "granted"
         }
         onPinPress={selectPin}
         onMapPress={() => selectPin(null)}
       >
-        {userLocation.coordinates && (
+        {userFix && (
           <RoundIconButton
             icon="locate"
             label="Show my position"
@@ -106,7 +101,25 @@ export default function MapScreen() {
             style={styles.locateButton}
           />
         )}
-        {selectedVenue && <VenuePinCard venue={selectedVenue} />}
+        {/* A card replaces the notices, because on a small phone both together would cover the selected pin. */}
+        {!selectedLocation && (
+          <>
+            <LocationAccessNotice
+              access={userLocation}
+              purpose="to see yourself on the map"
+            />
+            <OfflineNotice
+              isOffline={venues.isOffline}
+              syncedAt={venues.syncedAt}
+            />
+          </>
+        )}
+        {selectedVenue && (
+          <VenuePinCard
+            venue={selectedVenue}
+            coordinates={userLocation.coordinates}
+          />
+        )}
         {selectedAccommodation && (
           <AccommodationPinCard
             accommodationLocation={selectedAccommodation}

@@ -22,6 +22,7 @@ export default function CompactRow({
   leading,
   trailing,
   hasChevron = true,
+  numberOfLines = 2,
   onPress,
   style,
   children,
@@ -39,7 +40,11 @@ export default function CompactRow({
           }}
         />
       )}
-      <TitleBlock title={title} subtitle={subtitle} numberOfLines={2}>
+      <TitleBlock
+        title={title}
+        subtitle={subtitle}
+        numberOfLines={numberOfLines}
+      >
         {children}
       </TitleBlock>
     </>

@@ -12,6 +12,7 @@ export default function MenuRow({
   iconColor,
   title,
   subtitle,
+  numberOfLines,
   accessibilityLabel,
   role = "button",
   trailing,
@@ -35,6 +36,7 @@ export default function MenuRow({
       <TitleBlock
         title={title}
         subtitle={subtitle}
+        numberOfLines={numberOfLines}
         color={isDestructive ? "error" : "text"}
       />
       {trailing ?? (

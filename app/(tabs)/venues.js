@@ -10,17 +10,13 @@ import TabHeader from "../../components/TabHeader";
 import FeaturedVenueCard from "../../components/venues/FeaturedVenueCard";
 import VenueCategoryChips from "../../components/venues/VenueCategoryChips";
 import VenueRow from "../../components/venues/VenueRow";
-import {
-  getDistanceMeters,
-  isFarFromResort,
-} from "../../functions/domain/geography";
 import { RESORT } from "../../functions/domain/resort";
 import { SPACING } from "../../lib/designTokens";
 import { searchVenues } from "../../lib/guide/guideSearch";
+import { formatVenueDistance } from "../../lib/guide/venueLabels";
 import { selectVenues } from "../../lib/guide/venueSelection";
 import { useGuideCollection } from "../../lib/hooks/useGuideCollection";
 import { useUserLocation } from "../../lib/hooks/useUserLocation";
-import { formatDistance } from "../../lib/locationLabels";
 
 function useCategoryVenues(category) {
   return selectVenues(useGuideCollection("venues").documents, category);
@@ -32,7 +28,6 @@ export default function VenuesTabScreen() {
   const [category, setCategory] = useState(null);
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
-  const isNearResort = coordinates !== null && !isFarFromResort(coordinates);
   const categoryVenues = useCategoryVenues(category);
   const clearCategoryActions = category
     ? [{ label: "Look in all places", onPress: () => setCategory(null) }]
@@ -40,12 +35,10 @@ export default function VenuesTabScreen() {
 
   function renderVenue({ item: venue }) {
     const VenueItem = venue.featured ? FeaturedVenueCard : VenueRow;
-    const distanceText =
-      isNearResort && formatDistance(getDistanceMeters(coordinates, venue));
     return (
       <VenueItem
         venue={venue}
-        distanceText={distanceText}
+        distanceText={formatVenueDistance(venue, coordinates)}
         style={styles.item}
       />
     );

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { formatRelativePosition } from "../../lib/locationLabels";
 import CompactRow from "../CompactRow";
 import IconTile from "../IconTile";
-import PillButton from "../PillButton";
+import RoundIconButton from "../RoundIconButton";
 
 /** `coordinates` is the user's position, or null. */
 export default function AccommodationPinCard({
@@ -19,12 +19,10 @@ export default function AccommodationPinCard({
           : "Where you're staying"
       }
       trailing={
-        <PillButton
-          size="small"
-          variant="tinted"
-          label="Change"
-          accessibilityLabel="Change where I'm staying"
-          onPress={() => router.push("/accommodation")}
+        <RoundIconButton
+          icon="pencil"
+          label="Change where I'm staying"
+          onPress={() => router.navigate("/accommodation")}
         />
       }
     />

@@ -7,12 +7,12 @@ import {
   isEventCancelled,
   isEventInProgress,
 } from "../../lib/guide/eventStatus";
+import { formatVenueDistance } from "../../lib/guide/venueLabels";
 import { useCurrentTime } from "../../lib/hooks/useCurrentTime";
 import { useGuideCollection } from "../../lib/hooks/useGuideCollection";
 import { useThemedStyles } from "../../lib/hooks/useThemedStyles";
-import { getVenueCategory } from "../../lib/venueCategories";
-import CompactRow from "../CompactRow";
 import MenuRow from "../MenuRow";
+import VenueRow from "../venues/VenueRow";
 
 function NextEventRow({ venueId }) {
   const styles = useThemedStyles(createStyles);
@@ -28,6 +28,7 @@ function NextEventRow({ venueId }) {
   return (
     <MenuRow
       icon="calendar"
+      numberOfLines={1}
       title={nextEvent.title}
       subtitle={
         isEventInProgress(nextEvent, nowMs)
@@ -35,25 +36,25 @@ function NextEventRow({ venueId }) {
           : formatEventStart(nextEvent, nowMs)
       }
       accessibilityLabel={`Next event: ${nextEvent.title}`}
-      onPress={() => router.push(`/events/${nextEvent.id}`)}
+      onPress={() => router.navigate(`/events/${nextEvent.id}`)}
       style={styles.eventRow}
     />
   );
 }
 
-export default function VenuePinCard({ venue }) {
+/** `coordinates` is the user's position, or null. No text wraps, so that the card stays below the selected pin. */
+export default function VenuePinCard({ venue, coordinates }) {
   const styles = useThemedStyles(createStyles);
-  const category = getVenueCategory(venue.category);
 
   return (
     <View style={styles.card}>
-      <CompactRow
-        title={venue.name}
-        subtitle={[category.label, venue.hours].filter(Boolean).join(" · ")}
+      <VenueRow
+        hasChevron
+        numberOfLines={1}
+        imageSize={56}
+        venue={venue}
+        distanceText={formatVenueDistance(venue, coordinates)}
         accessibilityLabel={`Open ${venue.name}`}
-        imageUrl={venue.imageUrls[0]}
-        fallbackIcon={category.icon}
-        onPress={() => router.push(`/venues/${venue.id}`)}
         style={styles.venueRow}
       />
       <NextEventRow venueId={venue.id} />

@@ -5,7 +5,7 @@ import { getVenueCategory } from "../../lib/venueCategories";
 import CompactRow from "../CompactRow";
 import MetadataLine from "../MetadataLine";
 
-function VenueRow({ venue, distanceText, style }) {
+function VenueRow({ venue, distanceText, numberOfLines = 2, ...rowProps }) {
   const category = getVenueCategory(venue.category);
   const summaryText = formatVenueSummary(venue, distanceText);
 
@@ -15,9 +15,10 @@ function VenueRow({ venue, distanceText, style }) {
       valueText={summaryText}
       imageUrl={venue.imageUrls[0]}
       hasChevron={false}
+      numberOfLines={numberOfLines}
       fallbackIcon={category.icon}
-      onPress={() => router.push(`/venues/${venue.id}`)}
-      style={style}
+      onPress={() => router.navigate(`/venues/${venue.id}`)}
+      {...rowProps}
     >
       <MetadataLine
         icon={category.icon}
@@ -28,7 +29,7 @@ function VenueRow({ venue, distanceText, style }) {
         <MetadataLine
           icon="time-outline"
           text={venue.hours}
-          numberOfLines={2}
+          numberOfLines={numberOfLines}
         />
       )}
     </CompactRow>

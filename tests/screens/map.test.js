@@ -56,6 +56,22 @@ describe("venue pins", () => {
     expect(app.getPathname()).toBe(`/events/${event.id}`);
   });
 
+  test("a pin's card shows the distance to the venue", async () => {
+    setLocationState({
+      status: "granted",
+      coordinates: { lat: 39.386, lon: 20.113 },
+    });
+    const venue = await createTestVenue({
+      category: "pub",
+      lat: 39.386,
+      lon: 20.117,
+    });
+
+    await renderApp({ location: `/map?venueId=${venue.id}` });
+
+    expect(await screen.findByText("Pub · 340 m away")).toBeOnTheScreen();
+  });
+
   test("Show on map centres on the venue's selected pin", async () => {
     const venue = await createTestVenue({
       name: "Blue Bar",
@@ -152,6 +168,48 @@ describe("the accommodation pin", () => {
       }),
     );
   });
+
+  test("is not placed at an approximate position", async () => {
+    setLocationState({
+      status: "granted",
+      coordinates: HOTEL,
+      accuracyMeters: 2000,
+    });
+    await renderApp({ location: "/accommodation" });
+
+    await pressButton("Use my position");
+
+    await screen.findByText("Your position could be 2.0 km out");
+    expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+  });
+
+  test("keeps a typed name when the user cancels going back", async () => {
+    await renderApp({ location: "/accommodation" });
+    await userEvent.paste(await screen.findByLabelText("Name"), "Villa Rosa");
+
+    await pressButton("Back");
+    await pressButton("Keep editing");
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Villa Rosa");
+  });
+
+  test.each([
+    ["saving a new name", "Villa Rosa", "Save"],
+    ["going back with no change", "Hotel Eleni", "Back"],
+  ])(
+    "closes its form without a question after %s",
+    async (title, name, buttonName) => {
+      const app = await renderApp({
+        location: "/accommodation",
+        localSettings: { accommodationLocation: HOTEL },
+      });
+      await userEvent.paste(await screen.findByLabelText("Name"), name);
+
+      await pressButton(buttonName);
+
+      await waitUntil(() => expect(app.getPathname()).toBe("/"));
+    },
+  );
 
   test("refuses a name over 40 characters", async () => {
     await renderApp({
