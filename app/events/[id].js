@@ -49,7 +49,6 @@ export default function EventDetailScreen() {
     <DetailLayout
       title={event.title}
       imageUrl={getEventImageUrl(event, venue)}
-
       pills={
         <>
           <EventPhasePill phase={getEventPhase(event, nowMs)} />

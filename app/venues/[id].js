@@ -43,7 +43,6 @@ export default function VenueDetailScreen() {
     <DetailLayout
       title={venue.name}
       imageUrl={venue.imageUrls[0]}
-
       pills={venue.featured && <FeaturedPill />}
       caption={
         <MetadataLine

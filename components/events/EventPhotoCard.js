@@ -31,10 +31,9 @@ export default function EventPhotoCard({ event, isHero = false, style }) {
         pillProps,
       )}
       imageUrl={getEventImageUrl(event, venue)}
-
       minHeight={isHero ? 320 : 240}
       pills={<EventPills {...pillProps} countTone="overPhoto" />}
-      onPress={() => router.push(`/events/${event.id}`)}
+      onPress={() => router.navigate(`/events/${event.id}`)}
       captionStyle={isHero && styles.heroCaption}
       style={style}
     >

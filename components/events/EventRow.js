@@ -33,7 +33,7 @@ function EventRow({
       fallbackIcon="calendar-outline"
       hasChevron={false}
       imageSize={showsVenue ? 88 : 72}
-      onPress={() => router.push(`/events/${event.id}`)}
+      onPress={() => router.navigate(`/events/${event.id}`)}
       style={style}
     >
       <MetadataLine

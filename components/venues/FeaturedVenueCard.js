@@ -16,10 +16,9 @@ function FeaturedVenueCard({ venue, distanceText, isCompact = false, style }) {
       label={venue.name}
       aria-valuetext={`Featured, ${summaryText}`}
       imageUrl={venue.imageUrls[0]}
-
       minHeight={isCompact ? 175 : 216}
       pills={!isCompact && <FeaturedPill />}
-      onPress={() => router.push(`/venues/${venue.id}`)}
+      onPress={() => router.navigate(`/venues/${venue.id}`)}
       style={style}
     >
       <AppText

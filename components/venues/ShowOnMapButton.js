@@ -6,7 +6,7 @@ export default function ShowOnMapButton({ venueId, ...buttonProps }) {
     <PillButton
       label="Show on map"
       icon="map-outline"
-      onPress={() => router.push({ pathname: "/map", params: { venueId } })}
+      onPress={() => router.navigate({ pathname: "/map", params: { venueId } })}
       {...buttonProps}
     />
   );

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { getForegroundPermissionsAsync } from "expo-location";
 import { DAY_MS } from "../../functions/domain/durations";
@@ -63,6 +63,17 @@ describe("the Places list", () => {
     await renderVenueList();
 
     expect(await screen.findByText("Pub · 330 m away")).toBeVisible();
+  });
+
+  test("opens one detail screen after a double tap on a row", async () => {
+    const app = await renderVenueList();
+    const row = screen.getByRole("button", { name: "Anchor" });
+
+    await fireEvent.press(row);
+    await fireEvent.press(row);
+    await app.goBack();
+
+    expect(app.getPathname()).toBe("/venues");
   });
 
   test("does not request the location permission", async () => {
