@@ -31,6 +31,18 @@ const WIDEN_SEARCH_ACTION = {
   label: "Search all upcoming events",
   onPress: () => selectScope("upcoming"),
 };
+const ALL_ENDED_NOTICE = (
+  <EmptyListNotice
+    icon="calendar-outline"
+    title="Nothing more coming up"
+    actions={[
+      {
+        label: "See all upcoming events",
+        onPress: () => selectScope("upcoming"),
+      },
+    ]}
+  />
+);
 
 // The scope is a route parameter, so that Home can link to each one.
 function selectScope(scope) {
@@ -131,6 +143,7 @@ export default function EventsTabScreen() {
         query={deferredQuery}
         searchActions={scope === "upcoming" ? [] : [WIDEN_SEARCH_ACTION]}
         header={isEndedStay && <StayOverNotice />}
+        allEndedNotice={isEndedStay ? null : ALL_ENDED_NOTICE}
         emptyNotice={!isEndedStay && <EmptyScopeNotice scope={scope} />}
       />
     </ScreenContainer>

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { SPACING } from "../../lib/designTokens";
 import { buildEventListItems } from "../../lib/guide/eventGrouping";
 import { formatEventTimeRange } from "../../lib/guide/eventLabels";
-import { getEventPhase } from "../../lib/guide/eventStatus";
+import { getEventPhase, hasEventEnded } from "../../lib/guide/eventStatus";
 import { useCurrentTime } from "../../lib/hooks/useCurrentTime";
 import GuideList from "../guide/GuideList";
 import EndedEventsToggle from "./EndedEventsToggle";
@@ -11,15 +11,18 @@ import EventRow from "./EventRow";
 import NightHeading from "./NightHeading";
 import ResortTimeNote from "./ResortTimeNote";
 
-/** Lists `events`, which are in start order, by night. Other props go to GuideList. */
+/** Lists `events`, which are in start order, by night, then `allEndedNotice` if every one has ended. Other props go to GuideList. */
 export default function EventList({
   events,
   overlappingEventsById,
   header,
+  allEndedNotice,
   ...listProps
 }) {
   const nowMs = useCurrentTime();
   const [showsEndedEvents, setShowsEndedEvents] = useState(false);
+  const haveAllEnded =
+    events.length > 0 && events.every((event) => hasEventEnded(event, nowMs));
 
   function renderItem({ item }) {
     if (item.type === "night") {
@@ -58,6 +61,7 @@ export default function EventList({
           {events.length > 0 && <ResortTimeNote epochMs={nowMs} />}
         </>
       }
+      ListFooterComponent={haveAllEnded ? allEndedNotice : null}
       {...listProps}
     />
   );

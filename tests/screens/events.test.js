@@ -102,6 +102,16 @@ describe("the Events list", () => {
     expect(await screen.findByText("Quiz")).toBeVisible();
   });
 
+  test("offers the upcoming events when every listed event has ended", async () => {
+    setSummerClock("07-10T12:00");
+    await createTestEvent(QUIZ_FIELDS);
+    await renderApp({ location: "/events", localSettings: JULY_STAY_SETTINGS });
+
+    await pressButton("See all upcoming events");
+
+    expect(screen.getByRole("tab", { name: "All upcoming" })).toBeSelected();
+  });
+
   test("shows the empty state when no event overlaps the stay", async () => {
     await createTestEvent(
       buildSummerEvent("August Party", "08-09T23:00", "08-10T05:00"),
