@@ -1,4 +1,3 @@
-import { useScrollToTop } from "expo-router";
 import { useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import AnnouncementList from "../../components/announcements/AnnouncementList";
@@ -6,6 +5,7 @@ import ResortTimeNote from "../../components/events/ResortTimeNote";
 import LatestPhotosSection from "../../components/gallery/LatestPhotosSection";
 import StayDatesButton from "../../components/guide/StayDatesButton";
 import StayOverNotice from "../../components/guide/StayOverNotice";
+import CancelledAttendanceNotice from "../../components/home/CancelledAttendanceNotice";
 import FeaturedVenuesSection from "../../components/home/FeaturedVenuesSection";
 import LaterEventsSection from "../../components/home/LaterEventsSection";
 import NextAttendedEventSection from "../../components/home/NextAttendedEventSection";
@@ -23,6 +23,7 @@ import { isEventAttendable } from "../../lib/guide/eventStatus";
 import { useCurrentTime } from "../../lib/hooks/useCurrentTime";
 import { useGuideCollection } from "../../lib/hooks/useGuideCollection";
 import { useStay } from "../../lib/hooks/useStay";
+import { useTabPressScroll } from "../../lib/hooks/useTabPressScroll";
 
 const NEXT_EVENT_COUNT = 3;
 
@@ -31,7 +32,9 @@ export default function HomeTabScreen() {
   const { stay } = useStay();
   const eventCollection = useGuideCollection("events");
   const scrollViewRef = useRef(null);
-  useScrollToTop(scrollViewRef);
+  useTabPressScroll(({ animated }) =>
+    scrollViewRef.current?.scrollTo({ y: 0, animated }),
+  );
 
   const hasStayEnded = stay !== null && isStayOver(stay, nowMs);
   const activeStay = hasStayEnded ? null : stay;
@@ -67,6 +70,7 @@ export default function HomeTabScreen() {
         </View>
         <WeatherSummary />
         <NextAttendedEventSection />
+        <CancelledAttendanceNotice style={styles.cancellation} />
         <LaterEventsSection
           events={laterEvents}
           isWithinStay={activeStay !== null}
@@ -81,6 +85,7 @@ export default function HomeTabScreen() {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.xxl },
+  cancellation: { marginHorizontal: SPACING.lg, marginTop: SPACING.md },
   topSection: {
     gap: SPACING.md,
     padding: SPACING.lg,

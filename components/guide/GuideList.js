@@ -1,9 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
-import { useScrollToTop } from "expo-router";
 import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { splitSearchWords } from "../../functions/domain/textSearch";
 import { SPACING } from "../../lib/designTokens";
+import { useTabPressScroll } from "../../lib/hooks/useTabPressScroll";
 import EmptyListNotice from "../EmptyListNotice";
 import OfflineNotice from "../OfflineNotice";
 import SkeletonList from "../SkeletonList";
@@ -44,7 +44,7 @@ export default function GuideList({
 }) {
   const { isLoading, isOffline, syncedAt } = syncState;
   const listRef = useRef(null);
-  useScrollToTop(listRef);
+  useTabPressScroll((options) => listRef.current?.scrollToTop(options));
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -131,6 +131,12 @@ describe("the attended events", () => {
     ]);
   });
 
+  test("have a cancellation announced on Home", async () => {
+    await renderAsAttendee([CANCELLED_TRIP_FIELDS], "/");
+
+    expect(await screen.findByText("Boat Trip is cancelled")).toBeVisible();
+  });
+
   test("open from Home", async () => {
     await renderAsAttendee([PARTY_FIELDS], "/");
 

@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
+import { ScrollView } from "react-native";
 import { getAppSetting } from "../../lib/appSettings";
 import { pressLink, setSummerClock } from "../support/guideScreens";
 import { renderApp } from "../support/renderApp";
@@ -11,6 +12,12 @@ import {
 } from "../support/testData";
 import { pressButton } from "../support/userActions";
 import { waitUntil } from "../support/waitUntil";
+
+jest.mock("react-native-reanimated", () => ({
+  __esModule: true,
+  ...jest.requireActual("react-native-reanimated"),
+  useReducedMotion: () => true,
+}));
 
 describe("Home", () => {
   function createEveningEvent(dayOfMonth, overrides) {
@@ -82,6 +89,27 @@ describe("Home", () => {
 
     expect(await screen.findByText("Zenith")).toBeVisible();
     expect(screen.queryByText("Anchor")).toBeNull();
+  });
+
+  test("with reduced motion, scrolls to the top without animation when its tab is pressed", async () => {
+    await renderApp();
+
+    await userEvent.press(await screen.findByTestId("tab-index"));
+
+    await waitUntil(() =>
+      expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({
+        y: 0,
+        animated: false,
+      }),
+    );
+  });
+
+  test("is offered when a link matches no route", async () => {
+    const app = await renderApp({ location: "/unknown-route" });
+
+    await pressButton("Go to Home");
+
+    expect(app.getPathname()).toBe("/");
   });
 
   test("uses the dark palette when the appearance setting is dark", async () => {

@@ -1,0 +1,29 @@
+import { router } from "expo-router";
+import { formatEventStart } from "../../lib/guide/eventLabels";
+import { hasEventEnded, isEventCancelled } from "../../lib/guide/eventStatus";
+import { useAttendedEvents } from "../../lib/hooks/useAttendedEvents";
+import { useCurrentTime } from "../../lib/hooks/useCurrentTime";
+import NoticeBanner from "../NoticeBanner";
+
+/** Names the next attended event that is cancelled, because a user who denied notifications gets no push for it. */
+export default function CancelledAttendanceNotice({ style }) {
+  const nowMs = useCurrentTime();
+  const cancelledEvent = useAttendedEvents().find(
+    (event) => isEventCancelled(event) && !hasEventEnded(event, nowMs),
+  );
+
+  if (!cancelledEvent) {
+    return null;
+  }
+  return (
+    <NoticeBanner
+      tone="error"
+      icon="close-circle"
+      title={`${cancelledEvent.title} is cancelled`}
+      message={`In your plan: ${formatEventStart(cancelledEvent, nowMs)}`}
+      actionLabel="See details"
+      onActionPress={() => router.navigate(`/events/${cancelledEvent.id}`)}
+      style={style}
+    />
+  );
+}
