@@ -1,6 +1,9 @@
 import { ROOM_CONVERSATION_ID } from "../../../functions/domain/conversationId.js";
 import { DAY_MS, MINUTE_MS } from "../../../functions/domain/durations.js";
-import { getSuspensionReference } from "../../../functions/moderation/suspensions.js";
+import {
+  computeMailboxHash,
+  getSuspensionReference,
+} from "../../../functions/moderation/suspensions.js";
 import { PHOTOS, REPORTED_USER_NAME } from "./content/community.js";
 import { REPORTED_MESSAGE } from "./content/messages.js";
 import { buildSeedId } from "./seededRandom.js";
@@ -59,6 +62,7 @@ export function buildModerationDocuments({ users, nowMs }) {
       fields: {
         userId,
         displayName: profile.displayName,
+        mailboxHash: computeMailboxHash(email),
         suspendedUntil: profile.suspendedUntil,
         createdAt: nowMs - DAY_MS,
       },
