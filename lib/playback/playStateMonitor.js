@@ -1,5 +1,8 @@
-/** iOS emits no error for a stalled stream, or for a failed last track, so both appear as endless buffering. */
+/** iOS emits no error for a stalled stream, which buffers indefinitely. */
 const BUFFERING_TIMEOUT_MS = 20_000;
+
+/** A timer that is later than this was held while the app was suspended. */
+const MAX_TIMER_DELAY_MS = 5_000;
 
 /** Accepts a status event or the playlist itself, which has the same fields. */
 function isReady(status) {
@@ -7,8 +10,8 @@ function isReady(status) {
 }
 
 /**
- * Derives `{ isPlaying, isBuffering }` from a native `playlist`. `isPlaying` stays true while a track buffers.
- * Calls `onTimeout` when buffering lasts BUFFERING_TIMEOUT_MS.
+ * Plays and pauses a native `playlist`, and derives `{ isPlaying, isBuffering }` from it.
+ * `isPlaying` stays true while a track buffers. Calls `onTimeout` when buffering lasts BUFFERING_TIMEOUT_MS.
  */
 export function createPlayStateMonitor(playlist, { onChange, onTimeout }) {
   let isPlaying = false;
@@ -19,11 +22,20 @@ export function createPlayStateMonitor(playlist, { onChange, onTimeout }) {
     timeoutId = null;
   }
 
-  function handleTimeout() {
+  function pausePlayback() {
+    playlist.pause();
+    isPlaying = false;
+    publishState(false);
+  }
+
+  function handleTimeout(dueAt) {
     cancelTimeout();
     // iOS emits no status when the buffer of a paused player fills.
     if (isReady(playlist)) {
       applyStatus(playlist);
+    } else if (Date.now() - dueAt > MAX_TIMER_DELAY_MS) {
+      // A lock-screen pause during buffering emits no status, and opening the app must not start the next track.
+      pausePlayback();
     } else {
       onTimeout();
     }
@@ -31,7 +43,8 @@ export function createPlayStateMonitor(playlist, { onChange, onTimeout }) {
 
   function publishState(isBuffering) {
     if (isBuffering) {
-      timeoutId ??= setTimeout(handleTimeout, BUFFERING_TIMEOUT_MS);
+      const dueAt = Date.now() + BUFFERING_TIMEOUT_MS;
+      timeoutId ??= setTimeout(handleTimeout, BUFFERING_TIMEOUT_MS, dueAt);
     } else {
       cancelTimeout();
     }
@@ -51,14 +64,12 @@ export function createPlayStateMonitor(playlist, { onChange, onTimeout }) {
   return {
     applyStatus,
     cancelTimeout,
-    recordPlayRequest() {
+    pausePlayback,
+    startPlayback() {
+      playlist.play();
       isPlaying = true;
       // Android ignores play() without an event when it is refused audio focus, as during a phone call.
       applyStatus(playlist);
-    },
-    recordPauseRequest() {
-      isPlaying = false;
-      publishState(false);
     },
   };
 }

@@ -1,9 +1,12 @@
 import { createAudioPlaylist } from "expo-audio";
-import { Platform } from "react-native";
 import { reportError } from "../reportError";
 import { activateAudioSession, updateLockScreenTrack } from "./audioSession";
+import { createFailureDetector } from "./failureDetector";
 import { createPlayStateMonitor } from "./playStateMonitor";
 import { listDocumentsAfter } from "./playlistOrder";
+
+/** The last periodic status of a track that plays to its end is within this many seconds of its duration. */
+const END_TOLERANCE_SEC = 2;
 
 function buildAudioSource(track) {
   return { uri: track.audioUrl };
@@ -28,13 +31,26 @@ export function createTrackQueue({
   let queuedTracks = tracks;
   let currentIndex = startIndex;
   let hasReachedStartIndex = false;
-  let hasTrackLoaded = false;
+  let hasReachedTrackEnd = false;
+  let isActive = true;
   let positionSec = 0;
 
   const playStateMonitor = createPlayStateMonitor(playlist, {
     onChange,
     onTimeout: () => onFatalError(queuedTracks[currentIndex]),
   });
+
+  const { probeTrack } = createFailureDetector({
+    onFailure: handleProbeFailure,
+  });
+
+  function handleProbeFailure(track) {
+    if (track.id !== queuedTracks[currentIndex].id) {
+      onSkippedError(track);
+    } else if (isActive && !playlist.isLoaded) {
+      onFatalError(track);
+    }
+  }
 
   function activateSession() {
     activateAudioSession(playlist, queuedTracks[currentIndex]);
@@ -46,29 +62,26 @@ export function createTrackQueue({
   }
 
   function handleIndexChange(nextIndex) {
-    // AVQueuePlayer removes a failed item with no error event.
-    if (Platform.OS === "ios") {
-      const firstUnloadedIndex = hasTrackLoaded
-        ? currentIndex + 1
-        : currentIndex;
-      queuedTracks
-        .slice(firstUnloadedIndex, nextIndex)
-        .forEach((track) => onSkippedError(track));
-    }
+    const firstSkippedIndex = currentIndex + (hasReachedTrackEnd ? 1 : 0);
+    queuedTracks.slice(firstSkippedIndex, nextIndex).forEach(probeTrack);
     currentIndex = nextIndex;
-    hasTrackLoaded = false;
+    hasReachedTrackEnd = false;
     playStateMonitor.cancelTimeout();
     updateLockScreenTrack(playlist, queuedTracks[currentIndex]);
     publishTrackStart();
   }
 
   function handleProgress(status) {
-    hasTrackLoaded ||= status.isLoaded;
+    if (!status.isLoaded && currentIndex === queuedTracks.length - 1) {
+      probeTrack(queuedTracks[currentIndex]);
+    }
     playStateMonitor.applyStatus(status, {
       hasPositionAdvanced: status.currentTime > positionSec,
     });
     // iOS reports NaN when the queue has no current item.
     positionSec = Math.max(status.currentTime || 0, 0);
+    hasReachedTrackEnd =
+      status.duration > 0 && status.duration - positionSec < END_TOLERANCE_SEC;
     onChange({
       elapsedSec: Math.floor(positionSec),
       durationSec:
@@ -128,22 +141,19 @@ export function createTrackQueue({
     updateTracks,
     startPlayback() {
       activateSession();
-      playlist.play();
-      playStateMonitor.recordPlayRequest();
+      playStateMonitor.startPlayback();
     },
-    pausePlayback() {
-      playlist.pause();
-      playStateMonitor.recordPauseRequest();
-    },
+    pausePlayback: playStateMonitor.pausePlayback,
     seekToPosition(elapsedSec) {
       playlist.seekTo(elapsedSec).catch(reportError);
       onChange({ elapsedSec });
     },
-    /** Stops the audio and the callbacks, and keeps the lock-screen controls. */
+    /** Stops the audio, its download and the state updates, and keeps the lock-screen controls. */
     deactivateQueue() {
+      isActive = false;
       statusSubscription.remove();
       playStateMonitor.cancelTimeout();
-      playlist.pause();
+      playlist.clear();
     },
     /** destroy() only unregisters a playlist; release() frees its native player. */
     releaseQueue() {

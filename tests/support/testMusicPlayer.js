@@ -31,6 +31,11 @@ export function flushNativeEvents() {
   jest.advanceTimersByTime(100);
 }
 
+/** Also settles the promises of the probes that confirm a failure on iOS. */
+export function flushProbes() {
+  return jest.advanceTimersByTimeAsync(100);
+}
+
 /** Starts `startTitle` in the playlist Alpha, Beta, Gamma. `failedTitles` collects the reported errors. */
 export function startMusicPlayer(startTitle) {
   const failedTitles = [];

@@ -109,6 +109,15 @@ describeEachPlatform(() => {
     expect(player.getState().isPlaying).toBe(false);
   });
 
+  test("stops downloading a track that the user skips", () => {
+    const player = startMusicPlayer("Alpha");
+    const [replacedPlaylist] = mediaSystem.playlists;
+
+    player.skipToNextTrack();
+
+    expect(replacedPlaylist.sources).toEqual([]);
+  });
+
   test("releases every native playlist when stopped", () => {
     const player = startMusicPlayer("Alpha");
     player.skipToNextTrack();

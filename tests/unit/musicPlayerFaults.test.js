@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import {
+  failPlayingStream,
   finishTrack,
   listPlayingFiles,
   listRequestedFiles,
@@ -16,6 +17,7 @@ import {
   buildTracks,
   describeEachPlatform,
   flushNativeEvents,
+  flushProbes,
   startMusicPlayer,
 } from "../support/testMusicPlayer";
 
@@ -42,15 +44,52 @@ const ACTIONS = {
 };
 
 describeEachPlatform(() => {
-  test("reports a failed track once and plays the next", () => {
+  test("reports a failed track once and plays the next", async () => {
     setStreamFault(getAudioUrl("Beta"), "error");
     const player = startMusicPlayer("Alpha");
 
     finishTrack();
-    flushNativeEvents();
+    await flushProbes();
 
     expect(player.failedTitles).toEqual(["Beta"]);
     expect(listPlayingFiles()).toEqual(["gamma.mp3"]);
+  });
+
+  test("reports a failed last track before the buffering timeout", async () => {
+    setStreamFault(getAudioUrl("Gamma"), "error");
+
+    const player = startMusicPlayer("Gamma");
+    await flushProbes();
+
+    expect(player.failedTitles).toEqual(["Gamma"]);
+    expect(player.getState().track).toBeNull();
+  });
+
+  test.each([
+    { title: "Alpha", expectedFiles: ["beta.mp3"] },
+    { title: "Gamma", expectedFiles: [] },
+  ])(
+    "reports $title when it fails after loading",
+    async ({ title, expectedFiles }) => {
+      const player = startMusicPlayer(title);
+      await flushProbes();
+
+      setStreamFault(getAudioUrl(title), "error");
+      failPlayingStream();
+      await flushProbes();
+
+      expect(player.failedTitles).toEqual([title]);
+      expect(listPlayingFiles()).toEqual(expectedFiles);
+    },
+  );
+
+  test("does not probe a track that played to its end", async () => {
+    startMusicPlayer("Alpha");
+
+    finishTrack();
+    await flushProbes();
+
+    expect(mediaSystem.probedUrls).toEqual([]);
   });
 
   test("keeps the lock screen and its service while recovering from a failure", () => {
@@ -62,11 +101,11 @@ describeEachPlatform(() => {
     expect(mediaSystem.serviceStopCount).toBe(0);
   });
 
-  test("stops after one pass when every track fails", () => {
+  test("stops after one pass when every track fails", async () => {
     TITLES.forEach((title) => setStreamFault(getAudioUrl(title), "error"));
 
     const player = startMusicPlayer("Alpha");
-    jest.advanceTimersByTime(600_000);
+    await jest.advanceTimersByTimeAsync(600_000);
 
     expect(listRequestedFiles()).toEqual([
       "alpha.mp3",
@@ -96,6 +135,32 @@ describeEachPlatform(() => {
     jest.advanceTimersByTime(60_000);
 
     expect(player.failedTitles).toEqual([]);
+  });
+
+  test("does not report a track that is skipped on the lock screen while it loads", async () => {
+    setStreamFault(getAudioUrl("Alpha"), "stall");
+    const player = startMusicPlayer("Alpha");
+
+    pressLockScreenControl("next");
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(player.failedTitles).toEqual([]);
+    expect(listPlayingFiles()).toEqual(["beta.mp3"]);
+  });
+
+  test("stays paused when the buffering timeout expires while the app is suspended", () => {
+    setStreamFault(getAudioUrl("Alpha"), "stall");
+    const player = startMusicPlayer("Alpha");
+    pressLockScreenControl("pause");
+
+    jest.setSystemTime(Date.now() + 600_000);
+    jest.advanceTimersByTime(20_100);
+
+    expect(listPlayingFiles()).toEqual([]);
+    expect(player.getState()).toMatchObject({
+      track: { title: "Alpha" },
+      isPlaying: false,
+    });
   });
 
   test("moves on from a track that buffers for 20 seconds", () => {
@@ -129,15 +194,15 @@ describeEachPlatform(() => {
     expect(player.failedTitles).toEqual([]);
   });
 
-  test("agrees with the native player after any sequence of actions and failures", () => {
+  test("agrees with the native player after any sequence of actions and failures", async () => {
     const actionNames = fc.array(fc.constantFrom(...Object.keys(ACTIONS)), {
       maxLength: 25,
       size: "max",
     });
-    const property = fc.property(
+    const property = fc.asyncProperty(
       fc.subarray(TITLES),
       actionNames,
-      (failingTitles, names) => {
+      async (failingTitles, names) => {
         resetMediaSystem();
         failingTitles.forEach((title) =>
           setStreamFault(getAudioUrl(title), "error"),
@@ -148,8 +213,10 @@ describeEachPlatform(() => {
           ACTIONS[name](player);
           // A remote command's events stay pending, so that they race with the next action.
           if (!name.startsWith("pressRemote")) flushNativeEvents();
+          // A probe needs several microtasks, so its result races with the later actions.
+          await Promise.resolve();
         }
-        jest.advanceTimersByTime(120_000);
+        await jest.advanceTimersByTimeAsync(120_000);
 
         const { track, isPlaying } = player.getState();
         expect(listPlayingFiles()).toEqual(
@@ -158,6 +225,6 @@ describeEachPlatform(() => {
         expect(mediaSystem.lockScreen?.metadata.title).toBe(track?.title);
       },
     );
-    fc.assert(property, { seed: 1, numRuns: 500 });
+    await fc.assert(property, { seed: 1, numRuns: 500 });
   });
 });

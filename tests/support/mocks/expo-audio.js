@@ -1,12 +1,14 @@
 import { Platform } from "react-native";
 import { FakeAndroidPlaylist } from "../nativeMedia/FakeAndroidPlaylist";
+import { FakeAudioPlayer } from "../nativeMedia/FakeAudioPlayer";
 import { FakeIosPlaylist } from "../nativeMedia/FakeIosPlaylist";
 import { mediaSystem } from "../nativeMedia/mediaSystem";
 
 export { resetMediaSystem as resetMock } from "../nativeMedia/mediaSystem";
 
-/** A test that loads a single address supplies the player. */
-export const createAudioPlayer = jest.fn();
+export const createAudioPlayer = jest.fn(
+  (source) => new FakeAudioPlayer(source),
+);
 
 export function createAudioPlaylist({ sources }) {
   return Platform.OS === "ios"

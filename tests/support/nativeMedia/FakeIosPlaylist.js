@@ -19,7 +19,8 @@ export class FakeIosPlaylist extends FakePlaylist {
   }
 
   next() {
-    if (!this.isLastItem) this.loadItem(this.currentIndex + 1);
+    if (this.sources[this.currentIndex + 1])
+      this.loadItem(this.currentIndex + 1);
   }
 
   /** The queue removes a failed item and emits no error. */

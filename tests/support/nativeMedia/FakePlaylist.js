@@ -1,7 +1,5 @@
 import { FakeSharedObject } from "./FakeSharedObject";
-import { mediaSystem, requestStream } from "./mediaSystem";
-
-const STREAM_DURATION_SEC = 180;
+import { mediaSystem, requestStream, STREAM_DURATION_SEC } from "./mediaSystem";
 
 /** The behaviour that expo-audio's AudioPlaylist has on both platforms. */
 export class FakePlaylist extends FakeSharedObject {
@@ -70,6 +68,9 @@ export class FakePlaylist extends FakeSharedObject {
   }
 
   finishItem() {
+    // The last periodic status precedes the end by up to one update interval.
+    this.currentTime = STREAM_DURATION_SEC - 0.5;
+    this.emitStatus();
     if (this.isLastItem) this.setItemState("idle", { didJustFinish: true });
     else this.next();
   }
@@ -119,10 +120,17 @@ export class FakePlaylist extends FakeSharedObject {
     this.emitStatus();
   }
 
+  clear() {
+    this.pause();
+    clearTimeout(this.loadTimeoutId);
+    Object.assign(this, { sources: [], currentIndex: 0, currentTime: 0 });
+    this.setItemState("idle");
+  }
+
   setActiveForLockScreen(isActive, metadata, options) {
     this.assertNotReleased();
     mediaSystem.lockScreen = isActive
-      ? { playlist: this, metadata, options }
+      ? { playlist: this, metadata, options, hasPlayPauseHandlers: true }
       : null;
   }
 
