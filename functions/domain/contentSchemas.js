@@ -194,7 +194,13 @@ export function createContentSchemas(mediaBaseUrl) {
     }),
     announcements: v.object({
       text: createTextSchema({ maxLength: MAX_LENGTH.announcementText }),
-      expiresAt: epochMsSchema,
+      expiresAt: v.pipe(
+        epochMsSchema,
+        v.check(
+          (expiresAt) => expiresAt > Date.now(),
+          "Pick a time that is still to come.",
+        ),
+      ),
     }),
   };
 }

@@ -107,23 +107,17 @@ export function createUsefulNumberFormSchema(mediaBaseUrl) {
 }
 
 export function createAnnouncementFormSchema(mediaBaseUrl) {
+  const announcementSchema = createContentSchemas(mediaBaseUrl).announcements;
   return v.pipe(
     v.object({
-      text: createContentSchemas(mediaBaseUrl).announcements.entries.text,
+      text: announcementSchema.entries.text,
       expiryDate: eventDateSchema,
       expiryTime: timeOfDaySchema,
     }),
-    v.forward(
-      v.check(
-        ({ expiryDate, expiryTime }) =>
-          getResortEpochMs(expiryDate, expiryTime) > Date.now(),
-        "Pick a time that is still to come.",
-      ),
-      ["expiryTime"],
-    ),
     v.transform(({ text, expiryDate, expiryTime }) => ({
       text,
       expiresAt: getResortEpochMs(expiryDate, expiryTime),
     })),
+    announcementSchema,
   );
 }

@@ -118,6 +118,15 @@ describe("saveContent", () => {
     });
   });
 
+  test("refuses an announcement that has already expired", async () => {
+    await expect(
+      saveDocument("announcements", "wind", {
+        text: "High winds",
+        expiresAt: Date.now() - 1,
+      }),
+    ).rejects.toMatchObject({ details: { fieldPath: "expiresAt" } });
+  });
+
   test("refuses a collection that is not guide content", async () => {
     await expect(
       saveDocument("users", editor.id, { role: "editor" }),

@@ -27,7 +27,10 @@ const VALID_FIELDS = {
     group: "transport",
     phone: "+30 26620 00000",
   },
-  announcements: { text: "High winds today", expiresAt: 1_000 },
+  announcements: {
+    text: "High winds today",
+    expiresAt: Date.parse("2099-07-10T03:00Z"),
+  },
 };
 
 describe("createUrlSchema", () => {
@@ -121,6 +124,7 @@ describe("createContentSchemas", () => {
     ["videos", "thumbnailUrl", "", "Add a thumbnail."],
     ["usefulNumbers", "group", null, "Pick a group."],
     ["announcements", "text", "x".repeat(201), "Use at most 200 characters."],
+    ["announcements", "expiresAt", 1_000, "Pick a time that is still to come."],
   ])(
     "refuses an invalid %s.%s (case %#)",
     (collectionName, fieldName, value, expectedMessage) => {

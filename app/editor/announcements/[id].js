@@ -1,3 +1,4 @@
+import { useFormState } from "react-hook-form";
 import ControlledField from "../../../components/ControlledField";
 import DateField from "../../../components/DateField";
 import ContentFormLoader from "../../../components/editor/ContentFormLoader";
@@ -18,8 +19,8 @@ import { useContentActions } from "../../../lib/hooks/useContentActions";
 import { useCurrentTime } from "../../../lib/hooks/useCurrentTime";
 import { useEditorForm } from "../../../lib/hooks/useEditorForm";
 
-// The schema reports an expiry in the past at `expiryTime`.
-const EXPIRY_DATE_RULES = { deps: ["expiryTime"] };
+// The schema reports an expiry in the past at `expiresAt`, which both fields determine.
+const EXPIRY_RULES = { deps: ["expiresAt"] };
 
 function AnnouncementForm({ id, document: announcement, isNew }) {
   const { saveDocument, confirmAndDelete } = useContentActions("announcements");
@@ -33,6 +34,7 @@ function AnnouncementForm({ id, document: announcement, isNew }) {
     expiryTime: formatResortTime(expiresAt),
   });
   const { control } = form;
+  const { errors } = useFormState({ control });
 
   return (
     <EditorFormScreen
@@ -57,7 +59,7 @@ function AnnouncementForm({ id, document: announcement, isNew }) {
         <ControlledField
           control={control}
           name="expiryDate"
-          rules={EXPIRY_DATE_RULES}
+          rules={EXPIRY_RULES}
           component={DateField}
           label="Show until"
           minimumDate={currentDate}
@@ -65,8 +67,10 @@ function AnnouncementForm({ id, document: announcement, isNew }) {
         <ControlledField
           control={control}
           name="expiryTime"
+          rules={EXPIRY_RULES}
           component={TimeField}
           label="Time"
+          errorMessage={errors.expiresAt?.message}
         />
       </FieldPair>
     </EditorFormScreen>
