@@ -43,7 +43,10 @@ export const setEventStatus = onCall(async (request) => {
       includesFollowing,
     });
     for (const event of events) {
-      updateChangedFields(transaction, "events", event, fields);
+      // A later event that is already cancelled keeps its own reason.
+      if (event.id === eventId || event.status !== status) {
+        updateChangedFields(transaction, "events", event, fields);
+      }
     }
     return { eventCount: events.length };
   });

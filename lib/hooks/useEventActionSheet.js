@@ -39,7 +39,11 @@ export function useEventActionSheet({ onCancel }) {
   const { reinstateEvent, deleteEvent } = useEventEditing();
 
   async function startCancellation(event) {
-    const scope = await selectSeriesScope(event, "Which events are cancelled?");
+    const scope = await selectSeriesScope(
+      event,
+      "Which events are cancelled?",
+      { status: "scheduled" },
+    );
     if (scope) {
       onCancel({ event, scope });
     }
@@ -53,9 +57,9 @@ export function useEventActionSheet({ onCancel }) {
       dismissLabel: "Close",
     });
     if (action === "view") {
-      router.push(`/events/${event.id}`);
+      router.navigate(`/events/${event.id}`);
     } else if (action === "duplicate") {
-      router.push(`/editor/events/new?copiedId=${event.id}`);
+      router.navigate(`/editor/events/new?copiedId=${event.id}`);
     } else if (action === "cancel") {
       await startCancellation(event);
     } else if (action === "reinstate") {

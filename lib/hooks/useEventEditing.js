@@ -50,7 +50,9 @@ export function useEventEditing() {
   }
 
   async function reinstateEvent(event) {
-    const scope = await selectSeriesScope(event, "Which events are back on?");
+    const scope = await selectSeriesScope(event, "Which events are back on?", {
+      status: "cancelled",
+    });
     if (!scope) {
       return false;
     }

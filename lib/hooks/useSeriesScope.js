@@ -5,16 +5,19 @@ import { formatResortDateTime } from "../timeLabels";
 import { useGuideCollection } from "./useGuideCollection";
 
 /**
- * Returns `selectSeriesScope(event, title)`, which resolves with `{ includesFollowing, eventCount }`,
- * or with null if the editor cancels. It asks only if later events of the same series exist.
+ * Returns `selectSeriesScope(event, title, { status })`, which resolves with `{ includesFollowing, eventCount }`,
+ * or with null if the editor cancels. It asks only if the series has later events, with `status` if that is given.
  */
 export function useSeriesScope() {
   const selectOption = useOptionSheet();
   const { documents: events } = useGuideCollection("events");
 
-  return async function selectSeriesScope(event, title) {
+  return async function selectSeriesScope(event, title, { status } = {}) {
     const singleScope = { includesFollowing: false, eventCount: 1 };
-    const eventCount = countFollowingEvents(events, event) + 1;
+    const affectedEvents = status
+      ? events.filter((otherEvent) => otherEvent.status === status)
+      : events;
+    const eventCount = countFollowingEvents(affectedEvents, event) + 1;
     if (eventCount === 1) {
       return singleScope;
     }

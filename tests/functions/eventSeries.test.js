@@ -215,6 +215,27 @@ describe("setEventStatus", () => {
     ]);
   });
 
+  test("keeps the reason of a later event that is already cancelled", async () => {
+    const [firstEvent, secondEvent] = await saveSeries();
+    await updateDocument(`events/${secondEvent.id}`, {
+      status: "cancelled",
+      cancellationReason: "Private hire",
+    });
+
+    await callHandler(setEventStatus, editor, {
+      eventId: firstEvent.id,
+      status: "cancelled",
+      cancellationReason: "Flood",
+      includesFollowing: true,
+    });
+
+    expect(await readSeriesField("cancellationReason")).toEqual([
+      "Flood",
+      "Private hire",
+      "Flood",
+    ]);
+  });
+
   test("reinstates the event and those that follow, and clears their reason", async () => {
     const [firstEvent, secondEvent] = await saveSeries();
     await callHandler(setEventStatus, editor, {

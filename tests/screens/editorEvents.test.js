@@ -199,8 +199,10 @@ describe("the event list", () => {
     ]);
   });
 
-  test("undoes a cancellation", async () => {
+  test("undoes the only cancellation of a series without asking for a scope", async () => {
+    await createFoamParty("2038-07-16", { seriesId: "fridays" });
     await createFoamParty("2038-07-09", {
+      seriesId: "fridays",
       status: "cancelled",
       cancellationReason: "High winds",
     });
@@ -213,6 +215,7 @@ describe("the event list", () => {
 
     await waitForStoredEvents([
       { status: "scheduled", cancellationReason: null },
+      { status: "scheduled" },
     ]);
   });
 });
