@@ -59,7 +59,7 @@ const MODERATION_TILES = [
     path: "/editor/suspensions",
   },
   {
-    label: "Blocked words",
+    label: "Blocked terms",
     icon: "funnel",
     color: CATEGORY_HUES.beach,
     path: "/editor/blocked-terms",

@@ -18,18 +18,18 @@ export default function ContentFormLoader({
   const isNew = id === "new";
   const sourceId = isNew ? copiedId : id;
 
-  // The first version is retained, so that a deletion does not unmount the form and its typed text.
+  // The last version is retained, so that a deletion does not unmount the form and its typed text.
   const currentDocument = syncState.documentsById.get(sourceId);
-  const [initialDocument, setInitialDocument] = useState(currentDocument);
-  if (currentDocument && !initialDocument) {
-    setInitialDocument(currentDocument);
+  const [lastDocument, setLastDocument] = useState(currentDocument);
+  if (currentDocument && currentDocument !== lastDocument) {
+    setLastDocument(currentDocument);
   }
 
-  if (initialDocument || !sourceId) {
+  if (lastDocument || !sourceId) {
     return (
       <FormComponent
         id={isNew ? generatedId : id}
-        document={initialDocument}
+        document={lastDocument}
         isNew={isNew}
       />
     );

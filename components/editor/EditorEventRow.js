@@ -25,7 +25,7 @@ function EditorEventRow({ event, onActionsPress }) {
       }
       imageUrl={getEventImageUrl(event, venue)}
       fallbackIcon="calendar"
-      onPress={() => router.push(`/editor/events/${event.id}`)}
+      onPress={() => router.navigate(`/editor/events/${event.id}`)}
       trailing={
         <RoundIconButton
           icon="ellipsis-horizontal"

@@ -3,7 +3,9 @@ import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatCount } from "../../lib/countLabels";
 import { SPACING } from "../../lib/designTokens";
+import { useGuideCollection } from "../../lib/hooks/useGuideCollection";
 import EmptyListNotice from "../EmptyListNotice";
+import GuideUnavailableNotice from "../guide/GuideUnavailableNotice";
 import RoundIconButton from "../RoundIconButton";
 import ScreenContainer from "../ScreenContainer";
 import ScreenHeader from "../ScreenHeader";
@@ -18,21 +20,22 @@ function RowSeparator() {
 }
 
 /**
- * A list of `documents`, each one `noun`. It returns to the top when `filterKey` changes.
+ * A list of `documents` from `collectionName`, each one `noun`. It returns to the top when `filterKey` changes.
  * `children` go in the header, and `emptyNotice` holds EmptyListNotice's props.
  */
 export default function EditorListScreen({
+  collectionName,
   title,
   noun,
   documents,
   filterKey,
-  isLoading,
   renderItem,
   emptyNotice,
   onCreate,
   footer,
   children,
 }) {
+  const { isLoading, syncedAt } = useGuideCollection(collectionName);
   const listRef = useRef(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -41,7 +44,7 @@ export default function EditorListScreen({
   const header = (
     <ScreenHeader
       title={title}
-      subtitle={isLoading ? "Loading…" : formatCount(documents.length, noun)}
+      subtitle={syncedAt ? formatCount(documents.length, noun) : "Loading…"}
       actions={
         onCreate && (
           <RoundIconButton
@@ -69,7 +72,13 @@ export default function EditorListScreen({
           keyExtractor={(document) => document.id}
           renderItem={renderItem}
           ItemSeparatorComponent={RowSeparator}
-          ListEmptyComponent={<EmptyListNotice {...emptyNotice} />}
+          ListEmptyComponent={
+            syncedAt ? (
+              <EmptyListNotice {...emptyNotice} />
+            ) : (
+              <GuideUnavailableNotice />
+            )
+          }
           maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"

@@ -19,7 +19,7 @@ export default function EditorTileGrid({ title, tiles, minTileWidth }) {
           <SurfaceCard
             key={path}
             label={label}
-            onPress={() => router.push(path)}
+            onPress={() => router.navigate(path)}
             style={[styles.tile, { flexBasis: minTileWidth * fontScale }]}
           >
             <IconTile icon={icon} color={color} size={48} />

@@ -10,12 +10,7 @@ import VenueField from "./VenueField";
 export default function EventDetailFields({ control, children }) {
   return (
     <>
-      <TitleField
-        control={control}
-        name="title"
-
-        label="Title"
-      />
+      <TitleField control={control} name="title" label="Title" />
       <ControlledField
         control={control}
         name="venueId"

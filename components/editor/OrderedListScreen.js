@@ -21,8 +21,7 @@ export default function OrderedListScreen({
 }) {
   const { firebase } = useServices();
   const { runAction, isPending } = useServerAction();
-  const { documents: unsortedDocuments, isLoading } =
-    useGuideCollection(collectionName);
+  const { documents: unsortedDocuments } = useGuideCollection(collectionName);
   // Null unless the editor is reordering; empty until the first move.
   const [draftIds, setDraftIds] = useState(null);
   const isReordering = draftIds !== null;
@@ -77,8 +76,8 @@ export default function OrderedListScreen({
 
   return (
     <EditorListScreen
+      collectionName={collectionName}
       documents={documents}
-      isLoading={isLoading}
       renderItem={isReordering ? renderReorderRow : renderItem}
       onCreate={isReordering ? null : onCreate}
       footer={footer}

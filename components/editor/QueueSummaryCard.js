@@ -32,7 +32,7 @@ export default function QueueSummaryCard({ pendingCount, queues }) {
           <PressableControl
             key={label}
             label={`${label}: ${count ?? "loading"}`}
-            onPress={() => router.push(path)}
+            onPress={() => router.navigate(path)}
             style={[styles.cell, index > 0 && styles.dividedCell]}
           >
             <AppText variant="figure" color={count ? color : "secondaryText"}>

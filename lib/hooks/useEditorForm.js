@@ -2,9 +2,19 @@ import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm } from "react-hook-form";
 import { useServices } from "../contexts/ServicesContext";
 
-/** Returns a react-hook-form form. `createSchema` is one of the functions in lib/editor/formSchemas.js. */
-export function useEditorForm(createSchema, defaultValues) {
+const RESET_OPTIONS = { keepDirtyValues: true };
+
+/**
+ * Returns a react-hook-form form. `createSchema` is one of the functions in lib/editor/formSchemas.js.
+ * Unedited fields follow `values`, so that a form opened from a stale cache reverts no newer change.
+ */
+export function useEditorForm(createSchema, values) {
   const { mediaBaseUrl } = useServices();
   const resolver = standardSchemaResolver(createSchema(mediaBaseUrl));
-  return useForm({ resolver, defaultValues, mode: "onTouched" });
+  return useForm({
+    resolver,
+    values,
+    resetOptions: RESET_OPTIONS,
+    mode: "onTouched",
+  });
 }

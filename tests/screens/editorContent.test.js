@@ -76,6 +76,17 @@ test("Editor home shows the size of each queue", async () => {
   ).toBeOnTheScreen();
 });
 
+test("a list that has never loaded does not claim to be empty", async () => {
+  const user = await createTestUser({ role: "editor" });
+
+  await renderApp({ user, location: "/editor/videos", isOffline: true });
+
+  expect(
+    await screen.findByText("The guide isn't on this phone yet"),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText("No videos")).toBeNull();
+});
+
 describe("an editor form", () => {
   test("keeps its values when a save fails offline, and saves after reconnecting", async () => {
     const app = await enterTaxiNumber();
@@ -108,6 +119,29 @@ describe("an editor form", () => {
 
     await waitForPathname(app, "/editor/useful-numbers");
     expect(await readCollection("usefulNumbers")).toHaveLength(1);
+  });
+
+  test("keeps a change to another field that arrives while it is open", async () => {
+    const { id } = await createTestContent("usefulNumbers", {
+      label: "Taxi",
+      group: "transport",
+      phone: "+30 26620 00000",
+      note: null,
+    });
+    await renderEditorApp(`/editor/useful-numbers/${id}`);
+    await enterFieldTexts({ Name: "Kavos Taxis" });
+
+    await updateDocument(`usefulNumbers/${id}`, {
+      label: "Taxi rank",
+      note: "Open 24 hours",
+      updatedAt: Date.now(),
+    });
+    await screen.findByDisplayValue("Open 24 hours");
+    await pressButtons("Save");
+
+    await waitForStoredContent("usefulNumbers", [
+      { label: "Kavos Taxis", note: "Open 24 hours" },
+    ]);
   });
 
   test("stays open with its values when the editor chooses to keep editing", async () => {

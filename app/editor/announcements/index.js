@@ -30,24 +30,26 @@ function EditorAnnouncementRow({ announcement }) {
           color={hasExpired ? "secondaryText" : "accent"}
         />
       }
-      onPress={() => router.push(`/editor/announcements/${announcement.id}`)}
+      onPress={() =>
+        router.navigate(`/editor/announcements/${announcement.id}`)
+      }
     />
   );
 }
 
 export default function EditorAnnouncementListScreen() {
   const router = useRouter();
-  const { documents, isLoading } = useGuideCollection("announcements");
+  const { documents } = useGuideCollection("announcements");
 
   return (
     <EditorListScreen
+      collectionName="announcements"
       title="Announcements"
       noun="announcement"
       documents={sortAnnouncements(documents)}
-      isLoading={isLoading}
       renderItem={({ item }) => <EditorAnnouncementRow announcement={item} />}
       emptyNotice={EMPTY_NOTICE}
-      onCreate={() => router.push("/editor/announcements/new")}
+      onCreate={() => router.navigate("/editor/announcements/new")}
     />
   );
 }

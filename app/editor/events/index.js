@@ -44,7 +44,7 @@ export default function EditorEventListScreen() {
   const router = useRouter();
   const selectOption = useOptionSheet();
   const nowMs = useCurrentTime();
-  const { documents: events, isLoading } = useGuideCollection("events");
+  const { documents: events } = useGuideCollection("events");
   const { documentsById: venuesById } = useGuideCollection("venues");
   const [filter, setFilter] = useState("upcoming");
   const [query, setQuery] = useState("");
@@ -58,18 +58,18 @@ export default function EditorEventListScreen() {
       options: CREATION_OPTIONS,
     });
     if (path) {
-      router.push(path);
+      router.navigate(path);
     }
   }
 
   return (
     <>
       <EditorListScreen
+        collectionName="events"
         title="Events"
         noun="event"
         documents={searchEvents(filteredEvents, venuesById, query)}
         filterKey={`${filter}:${query}`}
-        isLoading={isLoading}
         renderItem={({ item }) => (
           <EditorEventRow event={item} onActionsPress={openEventActions} />
         )}

@@ -36,16 +36,10 @@ function TrackForm({ id, document: track, isNew }) {
       onSave={saveTrack}
       onDelete={() => confirmAndDelete(id, { name: track?.title })}
     >
-      <TitleField
-        control={control}
-        name="title"
-
-        label="Title"
-      />
+      <TitleField control={control} name="title" label="Title" />
       <TitleField
         control={control}
         name="artist"
-
         label="Artist"
         autoCapitalize="words"
       />

@@ -23,11 +23,11 @@ export default function EditorTrackListScreen() {
           subtitle={`${track.artist} · ${formatPlaybackTime(track.durationSec)}`}
           imageUrl={track.artworkUrl}
           fallbackIcon="musical-notes"
-          onPress={() => router.push(`/editor/tracks/${track.id}`)}
+          onPress={() => router.navigate(`/editor/tracks/${track.id}`)}
         />
       )}
       emptyNotice={EMPTY_NOTICE}
-      onCreate={() => router.push("/editor/tracks/new")}
+      onCreate={() => router.navigate("/editor/tracks/new")}
     />
   );
 }

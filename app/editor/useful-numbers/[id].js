@@ -29,12 +29,7 @@ function UsefulNumberForm({ id, document: usefulNumber, isNew }) {
       onSave={(fields) => saveDocument(id, fields)}
       onDelete={() => confirmAndDelete(id, { name: usefulNumber?.label })}
     >
-      <TitleField
-        control={control}
-        name="label"
-
-        label="Name"
-      />
+      <TitleField control={control} name="label" label="Name" />
       <ControlledField
         control={control}
         name="group"

@@ -34,24 +34,26 @@ function EditorNumberRow({ usefulNumber }) {
       title={usefulNumber.label}
       subtitle={`${group.label} · ${usefulNumber.phone}`}
       leading={<IconTile icon={group.icon} />}
-      onPress={() => router.push(`/editor/useful-numbers/${usefulNumber.id}`)}
+      onPress={() =>
+        router.navigate(`/editor/useful-numbers/${usefulNumber.id}`)
+      }
     />
   );
 }
 
 export default function EditorUsefulNumberListScreen() {
   const router = useRouter();
-  const { documents, isLoading } = useGuideCollection("usefulNumbers");
+  const { documents } = useGuideCollection("usefulNumbers");
 
   return (
     <EditorListScreen
+      collectionName="usefulNumbers"
       title="Useful numbers"
       noun="number"
       documents={[...documents].sort(compareUsefulNumbers)}
-      isLoading={isLoading}
       renderItem={({ item }) => <EditorNumberRow usefulNumber={item} />}
       emptyNotice={EMPTY_NOTICE}
-      onCreate={() => router.push("/editor/useful-numbers/new")}
+      onCreate={() => router.navigate("/editor/useful-numbers/new")}
     />
   );
 }

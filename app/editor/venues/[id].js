@@ -62,7 +62,6 @@ function VenueForm({ id, document: venue, isNew }) {
       <TitleField
         control={control}
         name="name"
-
         label="Name"
         autoCapitalize="words"
       />

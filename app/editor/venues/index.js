@@ -19,7 +19,7 @@ function EditorVenueRow({ venue }) {
       subtitle={label}
       imageUrl={venue.imageUrls[0]}
       fallbackIcon={icon}
-      onPress={() => router.push(`/editor/venues/${venue.id}`)}
+      onPress={() => router.navigate(`/editor/venues/${venue.id}`)}
     >
       {venue.featured && (
         <StatusPill label="Featured" icon="star" tone="accent" />
@@ -30,16 +30,16 @@ function EditorVenueRow({ venue }) {
 
 export default function EditorVenueListScreen() {
   const router = useRouter();
-  const { documents: venues, isLoading } = useGuideCollection("venues");
+  const { documents: venues } = useGuideCollection("venues");
   const [query, setQuery] = useState("");
 
   return (
     <EditorListScreen
+      collectionName="venues"
       title="Places"
       noun="place"
       documents={searchVenues(selectVenues(venues, null), query)}
       filterKey={query}
-      isLoading={isLoading}
       renderItem={({ item }) => <EditorVenueRow venue={item} />}
       emptyNotice={{
         icon: "location",
@@ -48,7 +48,7 @@ export default function EditorVenueListScreen() {
           ? "Try a different search."
           : "Tap + to add a bar, a club or a beach.",
       }}
-      onCreate={() => router.push("/editor/venues/new")}
+      onCreate={() => router.navigate("/editor/venues/new")}
     >
       <SearchField
         label="Search places"

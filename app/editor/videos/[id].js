@@ -34,12 +34,7 @@ function VideoForm({ id, document: video, isNew }) {
       onSave={saveVideo}
       onDelete={() => confirmAndDelete(id, { name: video?.title })}
     >
-      <TitleField
-        control={control}
-        name="title"
-
-        label="Title"
-      />
+      <TitleField control={control} name="title" label="Title" />
       <ControlledField
         control={control}
         name="videoUrl"

@@ -21,11 +21,11 @@ export default function EditorVideoListScreen() {
           title={video.title}
           imageUrl={video.thumbnailUrl}
           fallbackIcon="videocam"
-          onPress={() => router.push(`/editor/videos/${video.id}`)}
+          onPress={() => router.navigate(`/editor/videos/${video.id}`)}
         />
       )}
       emptyNotice={EMPTY_NOTICE}
-      onCreate={() => router.push("/editor/videos/new")}
+      onCreate={() => router.navigate("/editor/videos/new")}
     />
   );
 }
