@@ -15,12 +15,13 @@ export default function CancelledAttendanceNotice({ style }) {
   if (!cancelledEvent) {
     return null;
   }
+  // The date leads, because the next attended event can be another date of the same series.
   return (
     <NoticeBanner
       tone="error"
       icon="close-circle"
-      title={`${cancelledEvent.title} is cancelled`}
-      message={`In your plan: ${formatEventStart(cancelledEvent, nowMs)}`}
+      title={`Cancelled: ${formatEventStart(cancelledEvent, nowMs)}`}
+      message={cancelledEvent.title}
       actionLabel="See details"
       onActionPress={() => router.navigate(`/events/${cancelledEvent.id}`)}
       style={style}

@@ -134,7 +134,9 @@ describe("the attended events", () => {
   test("have a cancellation announced on Home", async () => {
     await renderAsAttendee([CANCELLED_TRIP_FIELDS], "/");
 
-    expect(await screen.findByText("Boat Trip is cancelled")).toBeVisible();
+    expect(
+      await screen.findByText("Cancelled: Fri 9 Jul · 11:00"),
+    ).toBeVisible();
   });
 
   test("open from Home", async () => {
