@@ -57,8 +57,8 @@ export default function FakeMapTerrain() {
       <path d={SIDE_ROAD_PATH} stroke={colors.road} strokeWidth={3} />
       <path d={MAIN_ROAD_PATH} stroke={colors.road} strokeWidth={7} />
       <text
-        x={100}
-        y={-150}
+        x={75}
+        y={-170}
         fill={colors.label}
         fontFamily="sans-serif"
         fontSize={12}

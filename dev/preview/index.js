@@ -1,6 +1,5 @@
 import { registerRootComponent } from "expo";
 import { browserLocalPersistence } from "firebase/auth";
-import { Appearance } from "react-native";
 import AppRoot from "../../components/AppRoot";
 import { createFirebaseClient } from "../../lib/adapters/firebaseClient";
 import { createObjectMediaStore } from "../../lib/adapters/objectMediaStore";
@@ -13,12 +12,11 @@ import { createFakeFileStore } from "../fakes/fakeFileStore";
 import { createFakePushGateway } from "../fakes/fakePushGateway";
 import { createFakeReminderScheduler } from "../fakes/fakeReminderScheduler";
 import { storeLaunchState } from "../launchState";
+import { applyBrowserAdjustments } from "./browserAdjustments";
 import FakeDateTimeControl from "./FakeDateTimeControl";
 import FakeMapCanvas from "./FakeMapCanvas";
-import "./phoneAppearance.css";
 
-// react-native-web lacks this method, which on a phone themes the keyboard and the system dialogs.
-Appearance.setColorScheme = () => {};
+applyBrowserAdjustments();
 
 const backendAddress = {
   ports: getSiblingPorts("preview", globalThis.location.port),
