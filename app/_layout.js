@@ -4,9 +4,12 @@ import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useReducedMotion } from "react-native-reanimated";
+import FailedMessageNotifier from "../components/chat/FailedMessageNotifier";
 import FailedMutationPrompt from "../components/FailedMutationPrompt";
+import FailedUploadNotifier from "../components/gallery/FailedUploadNotifier";
 import NotificationCoordinator from "../components/notifications/NotificationCoordinator";
 import OverlayProvider from "../components/overlays/OverlayProvider";
+import DeletedAccountCleanup from "../components/profile/DeletedAccountCleanup";
 import { AppearanceProvider } from "../lib/contexts/AppearanceContext";
 import { PlaybackProvider } from "../lib/contexts/PlaybackContext";
 import { useNeedsOnboarding } from "../lib/hooks/useNeedsOnboarding";
@@ -52,7 +55,10 @@ export default function RootStackLayout() {
             <PlaybackProvider>
               <RootStack />
             </PlaybackProvider>
+            <FailedMessageNotifier />
+            <FailedUploadNotifier />
             <FailedMutationPrompt />
+            <DeletedAccountCleanup />
             <NotificationCoordinator />
           </OverlayProvider>
         </KeyboardProvider>

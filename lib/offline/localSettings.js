@@ -12,6 +12,7 @@ const DEFAULT_SETTINGS = {
   signInIntent: null,
   requestedSignIn: null,
   signInClientId: null,
+  deletingUserId: null,
   openPickerPurpose: null,
   pushRegistration: null,
   hasRequestedNotificationPermission: false,
