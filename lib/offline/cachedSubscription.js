@@ -45,7 +45,7 @@ export function createCachedSubscription({
 
   function startSync() {
     if (unsubscribe === null) {
-      monitor.markDisconnected();
+      monitor.markConnecting();
       unsubscribe = subscribe({
         onData: handleData,
         onDisconnect: monitor.markDisconnected,
@@ -56,7 +56,7 @@ export function createCachedSubscription({
   function stopSync() {
     unsubscribe?.();
     unsubscribe = null;
-    monitor.cancelTimer();
+    monitor.cancelTimers();
   }
 
   return { store, loadCache, startSync, stopSync };

@@ -122,7 +122,7 @@ export function createCollectionSync({
   }
 
   function startSync() {
-    monitor.markDisconnected();
+    monitor.markConnecting();
     // The absolute value also covers a phone whose clock was ahead at the last full read.
     if (Math.abs(Date.now() - fullReadAt) >= FULL_READ_INTERVAL_MS) {
       replaceListener(null, handleFullRead);
@@ -134,7 +134,7 @@ export function createCollectionSync({
   function stopSync() {
     unsubscribe?.();
     unsubscribe = null;
-    monitor.cancelTimer();
+    monitor.cancelTimers();
   }
 
   return { store, loadCache, startSync, stopSync };

@@ -166,3 +166,34 @@ test("no stored value exceeds 1 MB for 1,500 events of 2 KB", async () => {
   );
   expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
 });
+
+test.each([
+  [14_999, { isLoading: true, isOffline: false }],
+  [15_000, { isLoading: false, isOffline: true }],
+])(
+  "%d ms into a first download the state is %j",
+  async (elapsedMs, expectedState) => {
+    const sync = await launchSync(createMemoryStorage());
+
+    jest.advanceTimersByTime(elapsedMs);
+
+    expect(sync.getState()).toMatchObject(expectedState);
+  },
+);
+
+test("a first launch is offline 2 seconds after a disconnection", async () => {
+  const sync = await launchSync(createMemoryStorage());
+
+  sync.listener.onDisconnect();
+  jest.advanceTimersByTime(2000);
+
+  expect(sync.getState().isOffline).toBe(true);
+});
+
+test("a warm launch is offline after 2 seconds with no snapshot", async () => {
+  const sync = await launchSync(await createWarmStorage());
+
+  jest.advanceTimersByTime(2000);
+
+  expect(sync.getState().isOffline).toBe(true);
+});
