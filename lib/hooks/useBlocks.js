@@ -17,6 +17,7 @@ export function useBlocks() {
   function blockUser({ userId, displayName }) {
     return outbox.enqueue({
       type: "createBlock",
+      targetKey: `blocks/${userId}`,
       payload: { blockedId: userId, blockedName: displayName },
     });
   }
@@ -24,6 +25,7 @@ export function useBlocks() {
   function unblockUser(userId) {
     return outbox.enqueue({
       type: "deleteBlock",
+      targetKey: `blocks/${userId}`,
       payload: { blockedId: userId },
     });
   }

@@ -170,15 +170,22 @@ export function createOutbox({
   return {
     store,
 
-    /** Adds an item, unless `id` is already in the queue. Resolves once it is stored or marked as failed. */
-    async enqueue({ id = createId(), type, payload }) {
-      if (!findItem(id)) {
-        store.setState([
-          ...store.getState(),
-          { id, type, payload, createdAt: Date.now(), ...QUEUED_FIELDS },
-        ]);
-        await saveThenSend(id);
+    /**
+     * Adds an item, unless `id` is already in the queue. Resolves once it is stored or marked as failed.
+     * It replaces any item with the same `targetKey`, so that a retry of that one cannot undo it.
+     */
+    async enqueue({ id = createId(), targetKey = id, ...fields }) {
+      if (findItem(id)) {
+        return;
       }
+      store.setState([
+        ...store.getState(),
+        { id, targetKey, ...fields, createdAt: Date.now(), ...QUEUED_FIELDS },
+      ]);
+      await Promise.all([
+        saveThenSend(id),
+        removeItems((item) => item.targetKey === targetKey && item.id !== id),
+      ]);
     },
 
     retry(id) {

@@ -232,3 +232,31 @@ test("fails an item that cannot be stored", async () => {
     { status: "failed", reason: "storage-full" },
   ]);
 });
+
+test("an item replaces a failed one with the same targetKey", async () => {
+  const outbox = await startOutbox({
+    sendItem: jest.fn().mockRejectedValueOnce(createRefusalError("suspended")),
+  });
+  await outbox.enqueue({ id: "first", targetKey: "profile/allowContact" });
+  await jest.advanceTimersByTimeAsync(0);
+
+  await outbox.enqueue({ id: "second", targetKey: "profile/allowContact" });
+
+  expect(outbox.store.getState()).toMatchObject([{ id: "second" }]);
+});
+
+test("an item replaced during its send is not retried", async () => {
+  const sendItem = jest.fn().mockImplementationOnce(
+    () =>
+      new Promise((resolve, reject) => {
+        setTimeout(reject, 500, createConnectionError("offline"));
+      }),
+  );
+  const outbox = await startOutbox({ sendItem });
+  await outbox.enqueue({ id: "first", targetKey: "attendance/a" });
+
+  await outbox.enqueue({ id: "second", targetKey: "attendance/a" });
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(getAttemptedIds(sendItem)).toEqual(["first", "second"]);
+});
