@@ -1,6 +1,9 @@
 import { useMemo } from "react";
 import { useAccountState } from "../contexts/SessionContext";
-import { findPendingAttendance } from "../offline/pendingMutations";
+import {
+  countOtherAttendees,
+  findPendingAttendance,
+} from "../offline/pendingMutations";
 import { useOutbox } from "./useOutbox";
 import { useStoreState } from "./useStoreState";
 
@@ -12,27 +15,29 @@ export function useEventAttendance(event) {
     useAccountState()?.serverAttendanceStore,
     ({ data }) => data?.find((attendance) => attendance.eventId === eventId),
   );
-  const pendingAttendance = useStoreState(outbox?.store, (items) =>
+  const pendingItem = useStoreState(outbox?.store, (items) =>
     findPendingAttendance(items, eventId),
   );
 
-  const isCounted = serverAttendance !== undefined;
-  const isAttending = pendingAttendance?.isAttending ?? isCounted;
-  const otherAttendeeCount = Math.max(
-    event.attendeeCount - Number(isCounted),
-    0,
-  );
+  const hasServerAttendance = serverAttendance !== undefined;
+  const isAttending = pendingItem?.payload.isAttending ?? hasServerAttendance;
+  const otherAttendeeCount = countOtherAttendees(event, {
+    hasServerAttendance,
+    pendingItem,
+  });
 
   function setAttendance(attendance) {
     return outbox.enqueue({
       type: "setAttendance",
+      targetKey: `attendance/${eventId}`,
       payload: { eventId, isListed: true, ...attendance },
+      baseline: { otherAttendeeCount, eventUpdatedAt: event.updatedAt },
     });
   }
 
   return {
     isAttending,
-    isListed: (pendingAttendance ?? serverAttendance)?.isListed ?? true,
+    isListed: (pendingItem?.payload ?? serverAttendance)?.isListed ?? true,
     attendeeCount: otherAttendeeCount + Number(isAttending),
     setAttendance,
   };

@@ -1,9 +1,11 @@
 // Applies the mutation outbox to the server's data, so that a change shows before it is confirmed.
 
+function getPendingItems(items, type) {
+  return items.filter((item) => item.type === type && item.status !== "failed");
+}
+
 function getPendingPayloads(items, type) {
-  return items
-    .filter((item) => item.type === type && item.status !== "failed")
-    .map((item) => item.payload);
+  return getPendingItems(items, type).map((item) => item.payload);
 }
 
 /** Returns `profile` itself when no edit is pending. */
@@ -12,11 +14,30 @@ export function applyProfileEdits(profile, items) {
   return edits.length === 0 ? profile : Object.assign({}, profile, ...edits);
 }
 
-/** Returns the arguments of the latest pending setAttendance for `eventId`, or undefined. */
+/** Returns the latest pending setAttendance item for `eventId`, or undefined. */
 export function findPendingAttendance(items, eventId) {
-  return getPendingPayloads(items, "setAttendance").findLast(
-    (payload) => payload.eventId === eventId,
+  return getPendingItems(items, "setAttendance").findLast(
+    (item) => item.payload.eventId === eventId,
   );
+}
+
+/**
+ * Returns the count of `event` without the user. The event and the user's attendance arrive in separate
+ * snapshots, so until both show the pending change, the count comes from the item's `baseline`.
+ */
+export function countOtherAttendees(
+  event,
+  { hasServerAttendance, pendingItem },
+) {
+  const baseline = pendingItem?.baseline;
+  if (
+    baseline &&
+    (pendingItem.payload.isAttending !== hasServerAttendance ||
+      baseline.eventUpdatedAt === event.updatedAt)
+  ) {
+    return baseline.otherAttendeeCount;
+  }
+  return Math.max(event.attendeeCount - Number(hasServerAttendance), 0);
 }
 
 export function getAttendedEventIds(attendanceDocuments, items) {
