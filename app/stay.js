@@ -1,5 +1,4 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
-import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, useFormState, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import * as v from "valibot";
@@ -12,14 +11,12 @@ import StayDateFields from "../components/stay/StayDateFields";
 import StaySummary from "../components/stay/StaySummary";
 import StickyBar from "../components/StickyBar";
 import { hasBothDates, staySchema } from "../functions/domain/stay";
-import { useBackNavigation } from "../lib/hooks/useBackNavigation";
+import { useFormExit } from "../lib/hooks/useFormExit";
 import { useStay } from "../lib/hooks/useStay";
-import { useUnsavedChangesGuard } from "../lib/hooks/useUnsavedChangesGuard";
 
 const resolver = standardSchemaResolver(staySchema);
 
 export default function StayFormScreen() {
-  const navigateBack = useEffectEvent(useBackNavigation());
   const { stay, saveStay } = useStay();
   const { control, handleSubmit } = useForm({
     resolver,
@@ -29,19 +26,11 @@ export default function StayFormScreen() {
   const isDraftComplete =
     hasBothDates(draftStay) && v.is(staySchema, draftStay);
   const { isDirty } = useFormState({ control });
-  const [isSaved, setIsSaved] = useState(false);
-
-  useUnsavedChangesGuard(isDirty && !isSaved);
-  // Navigation waits for the render that disables the guard.
-  useEffect(() => {
-    if (isSaved) {
-      navigateBack();
-    }
-  }, [isSaved]);
+  const closeForm = useFormExit(isDirty);
 
   function submitStay(nextStay) {
     saveStay(nextStay);
-    setIsSaved(true);
+    closeForm();
   }
 
   const footer = (
