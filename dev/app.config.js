@@ -1,25 +1,8 @@
 const createAppConfig = require("../app.config");
 const appSettings = require("./appSettings.json");
 
-const {
-  name,
-  slug,
-  scheme,
-  version,
-  platforms,
-  orientation,
-  userInterfaceStyle,
-  experiments,
-} = createAppConfig();
+// Native builds come from the repository root, so the fields that only they use are left out.
+const { android, icon, ios, mods, plugins, ...sharedConfig } =
+  createAppConfig();
 
-module.exports = {
-  name,
-  slug,
-  scheme,
-  version,
-  platforms,
-  orientation,
-  userInterfaceStyle,
-  experiments,
-  extra: appSettings,
-};
+module.exports = { ...sharedConfig, extra: appSettings };

@@ -2,7 +2,7 @@ import { performance } from "node:perf_hooks";
 import { setTimeout as sleep } from "node:timers/promises";
 
 export const ASYNC_TIMEOUT_MS = 20_000;
-const POLL_INTERVAL_MS = 50;
+const RETRY_INTERVAL_MS = 50;
 
 /** Polls `getResult` while it throws or returns false or null, and returns its first other result. */
 export async function waitUntil(
@@ -20,7 +20,7 @@ export async function waitUntil(
     } catch (error) {
       lastError = error;
     }
-    await sleep(POLL_INTERVAL_MS);
+    await sleep(RETRY_INTERVAL_MS);
   } while (performance.now() < deadline);
   throw lastError;
 }
