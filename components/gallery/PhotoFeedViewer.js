@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useServices } from "../../lib/contexts/ServicesContext";
 import { useBackNavigation } from "../../lib/hooks/useBackNavigation";
+import { useFeedWithPhoto } from "../../lib/hooks/usePhotoFeeds";
 import { getPhotoLabel } from "../../lib/photos/photoStatus";
 import { getPhotoUris } from "../../lib/photos/photoUris";
 import EmptyListNotice from "../EmptyListNotice";
@@ -24,24 +25,26 @@ const REMOVED_NOTICE = {
 };
 
 /** Pages through `feed` from `initialPhotoId`. It follows a photo by id, because the list changes while it is open. */
-export default function PhotoFeedViewer({ feed, initialPhotoId }) {
+export default function PhotoFeedViewer({ feed: pagedFeed, initialPhotoId }) {
   const services = useServices();
   const navigateBack = useBackNavigation();
   const [photoId, setPhotoId] = useState(initialPhotoId);
+  const feed = useFeedWithPhoto(pagedFeed, photoId);
   const { photos } = feed;
   const index = photos.findIndex(({ id }) => id === photoId);
   const isNearEnd =
     index !== -1 && index >= photos.length - PREFETCH_PHOTO_COUNT;
-  const loadMore = useEffectEvent(feed.loadMore);
+  const shouldLoadMore = isNearEnd && feed.hasMore && !feed.isLoadingMore;
+  const loadMore = useEffectEvent(pagedFeed.loadMore);
 
   useEffect(() => {
-    if (isNearEnd && !feed.isLoadingMore) loadMore();
-  }, [isNearEnd, feed.isLoadingMore]);
+    if (shouldLoadMore) loadMore();
+  }, [shouldLoadMore]);
 
   if (index === -1) {
     return (
       <ScreenContainer header={<ScreenHeader isModal title="Photo" />}>
-        {feed.isLoading || feed.isLoadingMore ? (
+        {feed.isLoading || (feed.isLoadingMore && !feed.isOffline) ? (
           <SkeletonList label="Loading photo" rowCount={1} />
         ) : (
           <EmptyListNotice

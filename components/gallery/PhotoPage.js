@@ -2,8 +2,10 @@ import { Image } from "expo-image";
 import { useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { SPACING } from "../../lib/designTokens";
 import { usePalette } from "../../lib/hooks/usePalette";
 import { getContainedSize, INITIAL_ZOOM } from "../../lib/photos/zoomGeometry";
+import PillButton from "../PillButton";
 import StatusPill from "../StatusPill";
 
 /** One page of PhotoPager. A neighbouring page shows only its thumbnail, so that unseen photos cost no data. */
@@ -18,6 +20,7 @@ export default function PhotoPage({
   const palette = usePalette();
   const [loadStatus, setLoadStatus] = useState("loading");
   const isLoaded = loadStatus === "loaded";
+  const hasFailed = loadStatus === "failed";
   const imageSize = getContainedSize(photo, viewport);
   // The thumbnail is a centre crop, so at this size it lines up with the full image.
   const thumbnailEdge = Math.min(imageSize.width, imageSize.height);
@@ -43,7 +46,7 @@ export default function PhotoPage({
           style={{ width: thumbnailEdge, height: thumbnailEdge }}
         />
       )}
-      {(isCurrent || isLoaded || !photo.thumbnailUri) && (
+      {!hasFailed && (isCurrent || isLoaded || !photo.thumbnailUri) && (
         <Image
           accessible
           role="img"
@@ -58,13 +61,21 @@ export default function PhotoPage({
       )}
       {isCurrent && !isLoaded && (
         <View style={styles.centeredLayer}>
-          {loadStatus === "failed" ? (
-            <StatusPill
-              icon="cloud-offline"
-              label="Can't load this photo"
-              tone="overPhoto"
-              style={styles.pill}
-            />
+          {hasFailed ? (
+            <>
+              <StatusPill
+                icon="cloud-offline"
+                label="Can't load this photo"
+                tone="overPhoto"
+                style={styles.pill}
+              />
+              <PillButton
+                icon="refresh"
+                label="Try again"
+                size="small"
+                onPress={() => setLoadStatus("loading")}
+              />
+            </>
           ) : (
             <ActivityIndicator
               aria-label="Loading photo"
@@ -83,8 +94,9 @@ const styles = StyleSheet.create({
     inset: 0,
     alignItems: "center",
     justifyContent: "center",
-    pointerEvents: "none",
+    gap: SPACING.sm,
+    pointerEvents: "box-none",
   },
-  image: { position: "absolute", inset: 0 },
+  image: { position: "absolute", inset: 0, pointerEvents: "none" },
   pill: { alignSelf: "center" },
 });

@@ -35,8 +35,9 @@ export default function PhotoViewerActions({ photo, onDelete }) {
     if (!isConfirmed) return;
     onDelete();
     uploadOutbox.discard(photo.id);
-    // Even a queued photo may exist on the server, if only the response was lost.
-    mutationOutbox.enqueue({
+    // The server may have a local photo already, or be storing it now, so its deletion waits for that call.
+    const outbox = photo.isLocal ? uploadOutbox : mutationOutbox;
+    outbox.enqueue({
       type: "deletePhoto",
       payload: { photoId: photo.id },
     });

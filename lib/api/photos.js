@@ -24,6 +24,15 @@ export function subscribeToApprovedPhotos(firebase, { maxCount }, observer) {
   );
 }
 
+/** Passes a list of at most one photo. The rules would refuse a document listener once the photo is removed. */
+export function subscribeToApprovedPhoto(firebase, { photoId }, observer) {
+  return subscribeToPhotos(
+    firebase,
+    [where("status", "==", "approved"), where("clientId", "==", photoId)],
+    observer,
+  );
+}
+
 export function subscribeToOwnPhotos(firebase, { userId, maxCount }, observer) {
   return subscribeToPhotos(
     firebase,
@@ -64,6 +73,10 @@ export async function reviewPhotos(firebase, { photos, status }) {
       `${totalReviewedCount} of ${photos.length} photos were still pending`,
     );
   }
+}
+
+export function deletePhoto(firebase, { photoId }) {
+  return callFunction(firebase, "deletePhoto", { photoId });
 }
 
 export function unpublishPhoto(firebase, { photoId }) {

@@ -1,5 +1,9 @@
 // A feed is the result of usePagedSubscription with `photos` added: its documents as this user sees them.
-import { subscribeToApprovedPhotos, subscribeToOwnPhotos } from "../api/photos";
+import {
+  subscribeToApprovedPhoto,
+  subscribeToApprovedPhotos,
+  subscribeToOwnPhotos,
+} from "../api/photos";
 import { useServices } from "../contexts/ServicesContext";
 import { useSession } from "../contexts/SessionContext";
 import {
@@ -7,11 +11,13 @@ import {
   buildPublicCacheKey,
 } from "../offline/storageKeys";
 import {
+  APPROVED_PHOTOS_CACHE_KEY,
   LATEST_PHOTO_COUNT,
   listLocalPhotos,
   mergeGalleryPhotos,
   PHOTO_PAGE_SIZE,
 } from "../photos/photoFeed";
+import { useCachedSubscription } from "./useCachedSubscription";
 import { useOutboxItems } from "./useOutbox";
 import { usePagedSubscription } from "./usePagedSubscription";
 import { useVisiblePhotos } from "./useVisiblePhotos";
@@ -19,7 +25,7 @@ import { useVisiblePhotos } from "./useVisiblePhotos";
 export function useApprovedPhotos(pagingOptions) {
   const { firebase } = useServices();
   return usePagedSubscription(
-    buildPublicCacheKey("approvedPhotos"),
+    APPROVED_PHOTOS_CACHE_KEY,
     PHOTO_PAGE_SIZE,
     (maxCount, observer) =>
       subscribeToApprovedPhotos(firebase, { maxCount }, observer),
@@ -74,5 +80,24 @@ export function useGalleryFeed(pagingOptions) {
     ownFeed.loadMore();
   }
 
-  return { ...subscription, photos, loadMore };
+  const limitCount = Math.max(subscription.limitCount, ownFeed.limitCount);
+  return { ...subscription, photos, limitCount, loadMore };
+}
+
+/** Returns `feed` if its loaded pages hold `photoId`, and otherwise a feed of that one photo, if it is approved. */
+export function useFeedWithPhoto(feed, photoId) {
+  const { firebase } = useServices();
+  const isOutsideFeed =
+    !feed.isLoading &&
+    !feed.isLoadingMore &&
+    !feed.photos.some(({ id }) => id === photoId);
+  const { data, isLoading, isOffline } = useCachedSubscription(
+    isOutsideFeed ? buildPublicCacheKey(`photos/${photoId}`) : null,
+    (observer) => subscribeToApprovedPhoto(firebase, { photoId }, observer),
+    { isPersisted: false },
+  );
+  const photos = useVisiblePhotos(data ?? []);
+  return isOutsideFeed
+    ? { photos, isLoading, isOffline, hasMore: false, isLoadingMore: false }
+    : feed;
 }

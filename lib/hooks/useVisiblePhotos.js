@@ -5,5 +5,9 @@ import { useOutboxItems } from "./useOutbox";
 export function useVisiblePhotos(photos) {
   const { blockedUserIds } = useBlocks();
   const mutationItems = useOutboxItems("mutations");
-  return filterVisiblePhotos(photos, { blockedUserIds, mutationItems });
+  const uploadItems = useOutboxItems("uploads");
+  return filterVisiblePhotos(photos, {
+    blockedUserIds,
+    outboxItems: [...mutationItems, ...uploadItems],
+  });
 }

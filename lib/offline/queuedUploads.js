@@ -2,6 +2,7 @@
 import { buildUploadKey } from "../../functions/domain/mediaKeys";
 import { deleteAvatar, saveAvatar, submitPhoto } from "../api/uploads";
 import { createRefusalError } from "../api/errors";
+import { deletePhoto } from "../api/photos";
 
 export function getQueuedFileName(clientId) {
   return `${clientId}.jpg`;
@@ -12,7 +13,10 @@ export async function sendQueuedUpload(
   item,
   { userId, onProgress, signal },
 ) {
-  // It has no file, but shares this queue so that it cannot overtake an earlier saveAvatar.
+  // A deletion has no file, but shares this queue so that it cannot overtake the upload that it deletes.
+  if (item.type === "deletePhoto") {
+    return deletePhoto(firebase, item.payload);
+  }
   if (item.type === "deleteAvatar") {
     return deleteAvatar(firebase);
   }

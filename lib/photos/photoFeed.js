@@ -1,6 +1,8 @@
 // Merges photo documents with the outboxes. A queued upload takes the shape of a photo, with `isLocal` set and the
 // further statuses "queued" and "failed".
+import { buildPublicCacheKey } from "../offline/storageKeys";
 
+export const APPROVED_PHOTOS_CACHE_KEY = buildPublicCacheKey("approvedPhotos");
 export const PHOTO_PAGE_SIZE = 24;
 export const LATEST_PHOTO_COUNT = 6;
 
@@ -30,8 +32,8 @@ export function listLocalPhotos(uploadItems, ownPhotos, userId) {
 }
 
 /** Leaves out photos by blocked users, and photos whose deletion is queued. */
-export function filterVisiblePhotos(photos, { blockedUserIds, mutationItems }) {
-  const deletedIds = mutationItems
+export function filterVisiblePhotos(photos, { blockedUserIds, outboxItems }) {
+  const deletedIds = outboxItems
     .filter((item) => item.type === "deletePhoto" && item.status !== "failed")
     .map((item) => item.payload.photoId);
   return photos.filter(

@@ -150,6 +150,14 @@ test("Home shows the latest six photos, and the viewer continues past them", asy
   expect(await screen.findByText("6 of 8")).toBeOnTheScreen();
 });
 
+test("a link opens a photo that is older than the first page", async () => {
+  const photos = await createNumberedPhotos(25);
+
+  await renderApp({ location: `/gallery/${photos[24].id}` });
+
+  expect(await findViewedPhoto("25")).toBeOnTheScreen();
+});
+
 test("My photos lists only the user's photos, and deleting one offline removes it at once", async () => {
   await createNumberedPhotos(1);
   await submitPhotoFromOtherPhone(user, { caption: "Own", status: "approved" });
@@ -237,6 +245,15 @@ describe("the viewer", () => {
     await updateDocument(`photos/${photos[0].id}`, { status: "rejected" });
 
     expect(await screen.findByText("Photo unavailable")).toBeOnTheScreen();
+  });
+
+  test("loads a photo again on request after a failure", async () => {
+    await renderViewer("1");
+    await fireEvent(await findViewedPhoto("1"), "error", { nativeEvent: {} });
+
+    await pressButton("Try again");
+
+    expect(await findViewedPhoto("1")).toBeOnTheScreen();
   });
 
   test("reports the photo in view", async () => {

@@ -49,13 +49,13 @@ describe("filterVisiblePhotos", () => {
     ["sent", []],
     ["failed", ["photo"]],
   ])("with a %s deletion, lists %j", (status, expectedIds) => {
-    const mutationItems = [
+    const outboxItems = [
       { type: "deletePhoto", status, payload: { photoId: "photo" } },
     ];
 
     const photos = filterVisiblePhotos([{ id: "photo" }], {
       blockedUserIds: new Set(),
-      mutationItems,
+      outboxItems,
     });
 
     expect(listIds(photos)).toEqual(expectedIds);
