@@ -24,6 +24,9 @@ export function createFakeFileStore() {
       urisByFileName.delete(fileName);
     },
 
+    // A browser's picker writes no copy.
+    deletePickedImages() {},
+
     async getByteCount(uri) {
       const blob = await readBlob(uri);
       return blob.size;

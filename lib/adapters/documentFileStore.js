@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from "expo-file-system";
 
 const DIRECTORY_NAME = "queued-uploads";
+// expo-image-picker and expo-image-manipulator write to these cache directories, and never delete from them.
+const PICKED_IMAGE_DIRECTORY_NAMES = ["ImagePicker", "ImageManipulator"];
 
 // iOS moves the documents directory when the app is updated, so callers keep a file name and never a URI.
 function getStoredFile(fileName) {
@@ -30,6 +32,14 @@ export function createDocumentFileStore() {
     deleteFile(fileName) {
       const file = getStoredFile(fileName);
       if (file.exists) file.delete();
+    },
+
+    /** Deletes the app's cached copy of every image that was picked or photographed. */
+    deletePickedImages() {
+      for (const directoryName of PICKED_IMAGE_DIRECTORY_NAMES) {
+        const directory = new Directory(Paths.cache, directoryName);
+        if (directory.exists) directory.delete();
+      }
     },
 
     async getByteCount(uri) {

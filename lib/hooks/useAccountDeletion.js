@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import { useRouter } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { deleteUserAccount } from "../api/account";
@@ -9,36 +8,23 @@ import { useSession, useSessionActions } from "../contexts/SessionContext";
 import { getErrorMessage } from "../errorMessages";
 import { reportError } from "../reportError";
 
-/** Returns the function that removes the personal data that a sign-out leaves on the phone. */
-function usePersonalDataRemoval() {
-  const [, saveGuestDisplayName] = useLocalSetting("guestDisplayName");
-  const [, saveGuestStay] = useLocalSetting("guestStay");
-  const [, saveAccommodationLocation] = useLocalSetting(
-    "accommodationLocation",
-  );
-
-  return function removePersonalData() {
-    saveGuestDisplayName("");
-    saveGuestStay(null);
-    saveAccommodationLocation(null);
-    Image.clearDiskCache().catch(reportError);
-  };
-}
-
-/** `requestDeletion({ shouldDeleteMessages })` deletes the account, clears the phone and returns to Home. */
+/**
+ * `requestDeletion({ shouldDeleteMessages })` deletes the account and returns to Home. DeletedAccountCleanup reads
+ * the `deletingUserId` setting and clears the phone.
+ */
 export function useAccountDeletion() {
   const router = useRouter();
   const { firebase } = useServices();
-  const { isSignedIn } = useSession();
+  const { isSignedIn, userId } = useSession();
   const { endSession } = useSessionActions();
   const showToast = useToastMessage();
-  const removePersonalData = usePersonalDataRemoval();
-  const [isRequested, setIsRequested] = useState(false);
+  const [, saveDeletingUserId] = useLocalSetting("deletingUserId");
+  const [requestedUserId, setRequestedUserId] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
 
   const handleSessionEnd = useEffectEvent(() => {
-    if (isRequested) {
-      removePersonalData();
+    if (requestedUserId) {
+      saveDeletingUserId(requestedUserId);
       showToast({ kind: "success", title: "Your account has been deleted" });
     }
     router.dismissTo("/");
@@ -52,19 +38,22 @@ export function useAccountDeletion() {
   }, [isSignedIn]);
 
   async function requestDeletion(options) {
-    setIsRequested(true);
+    setRequestedUserId(userId);
     setErrorMessage(null);
+    await saveDeletingUserId(userId);
     try {
       await deleteUserAccount(firebase, options);
       await endSession().catch(reportError);
     } catch (error) {
+      // A later sign-out must not clear the phone.
+      saveDeletingUserId(null);
       setErrorMessage(getErrorMessage(error));
     }
   }
 
   return {
     requestDeletion,
-    isDeleting: isRequested && errorMessage === null,
+    isDeleting: requestedUserId !== null && errorMessage === null,
     errorMessage,
   };
 }

@@ -37,6 +37,12 @@ export class Directory {
     }
     directoryUris.add(this.uri);
   }
+
+  delete() {
+    if (!directoryUris.delete(this.uri))
+      throw new Error(`The directory ${this.uri} does not exist`);
+    listFileUris(`${this.uri}/`).forEach((uri) => contentsByUri.delete(uri));
+  }
 }
 
 export class File {
@@ -96,10 +102,12 @@ export const Paths = {
 
 let cacheFileCount = 0;
 
-/** Writes `bytes` to a new file in the cache directory, and returns its URI. */
-export function writeCacheFile(bytes) {
+/** Writes `bytes` to a new file in `directoryName` under the cache directory, and returns its URI. */
+export function writeCacheFile(bytes, directoryName = "ImagePicker") {
+  const directory = new Directory(CACHE_URI, directoryName);
+  directory.create({ idempotent: true });
   cacheFileCount += 1;
-  const uri = `${CACHE_URI}/image-${cacheFileCount}.jpg`;
+  const uri = `${directory.uri}/image-${cacheFileCount}.jpg`;
   contentsByUri.set(uri, Buffer.from(bytes));
   return uri;
 }
@@ -112,6 +120,10 @@ function listFileUris(directoryUri) {
 
 export function listDocumentUris() {
   return listFileUris(DOCUMENT_URI);
+}
+
+export function listCacheUris() {
+  return listFileUris(CACHE_URI);
 }
 
 /** Does what the system may do at any time while the app is closed. */

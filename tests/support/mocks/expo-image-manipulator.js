@@ -26,7 +26,7 @@ async function renderImage(uri, { maxWidth, maxHeight }) {
         .toFormat(format, { quality: Math.round(compress * 100) })
         .toBuffer();
       return {
-        uri: writeCacheFile(encodedBytesOverride ?? bytes),
+        uri: writeCacheFile(encodedBytesOverride ?? bytes, "ImageManipulator"),
         width,
         height,
       };
