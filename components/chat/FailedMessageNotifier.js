@@ -1,17 +1,14 @@
 import { usePathname } from "expo-router";
-import { useEffect, useEffectEvent, useRef } from "react";
 import { useToastMessage } from "../../lib/contexts/OverlayContext";
-import { useOutboxItems } from "../../lib/hooks/useOutbox";
+import { useOutboxFailureEffect } from "../../lib/hooks/useOutboxFailureEffect";
 
 /** Shows a toast when a queued message is refused after the user has left its conversation. */
 export default function FailedMessageNotifier() {
-  const items = useOutboxItems("messages");
   const pathname = usePathname();
   const showToast = useToastMessage();
-  const queuedIdsRef = useRef([]);
 
-  const handleFailure = useEffectEvent(({ conversationId }) => {
-    if (pathname !== `/conversations/${conversationId}`) {
+  useOutboxFailureEffect("messages", ({ payload }) => {
+    if (pathname !== `/conversations/${payload.conversationId}`) {
       showToast({
         kind: "error",
         title: "A message wasn't sent",
@@ -19,17 +16,6 @@ export default function FailedMessageNotifier() {
       });
     }
   });
-
-  useEffect(() => {
-    for (const item of items) {
-      if (item.status === "failed" && queuedIdsRef.current.includes(item.id)) {
-        handleFailure(item.payload);
-      }
-    }
-    queuedIdsRef.current = items
-      .filter((item) => item.status === "queued")
-      .map((item) => item.id);
-  }, [items]);
 
   return null;
 }

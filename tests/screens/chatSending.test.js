@@ -210,6 +210,7 @@ describe("refusals", () => {
 
     await app.reconnect();
 
+    expect(await screen.findByText("A message wasn't sent")).toBeOnTheScreen();
     expect(await screen.findByText("Not sent: Hello")).toBeVisible();
     await pressButton("Ben");
     expect(await screen.findByRole("heading", { name: "Ben" })).toBeVisible();
