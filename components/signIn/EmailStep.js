@@ -4,8 +4,8 @@ import {
 } from "../../functions/domain/signIn";
 import { useSignInForm } from "../../lib/hooks/useSignInForm";
 import ControlledField from "../ControlledField";
-import PillButton from "../PillButton";
 import TextField from "../TextField";
+import CancelSignInButton from "./CancelSignInButton";
 import LegalLinks from "./LegalLinks";
 import SignInLayout from "./SignInLayout";
 import SignInSubmitButton from "./SignInSubmitButton";
@@ -40,12 +40,7 @@ export default function EmailStep({ initialEmail, onSubmit, onClose }) {
         onSubmitEditing={form.submitForm}
       />
       <SignInSubmitButton label="Email me a code" form={form} />
-      <PillButton
-        label="Continue as a guest"
-        variant="outline"
-        size="large"
-        onPress={onClose}
-      />
+      <CancelSignInButton onPress={onClose} />
       <LegalLinks />
     </SignInLayout>
   );

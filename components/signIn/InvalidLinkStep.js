@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
 import PillButton from "../PillButton";
+import CancelSignInButton from "./CancelSignInButton";
 import SignInLayout from "./SignInLayout";
 
 export default function InvalidLinkStep({ message, onClose }) {
@@ -16,12 +17,7 @@ export default function InvalidLinkStep({ message, onClose }) {
         size="large"
         onPress={() => router.dismissTo("/sign-in")}
       />
-      <PillButton
-        label="Continue as a guest"
-        variant="outline"
-        size="large"
-        onPress={onClose}
-      />
+      <CancelSignInButton onPress={onClose} />
     </SignInLayout>
   );
 }

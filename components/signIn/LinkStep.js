@@ -4,8 +4,8 @@ import { linkCredentialsSchema } from "../../functions/domain/signIn";
 import { useSignInForm } from "../../lib/hooks/useSignInForm";
 import AppText from "../AppText";
 import NoticeBanner from "../NoticeBanner";
-import PillButton from "../PillButton";
 import SurfaceCard from "../SurfaceCard";
+import CancelSignInButton from "./CancelSignInButton";
 import InvalidLinkStep from "./InvalidLinkStep";
 import SignInLayout from "./SignInLayout";
 import SignInSubmitButton from "./SignInSubmitButton";
@@ -55,12 +55,7 @@ export default function LinkStep({
         <NoticeBanner message="The link wasn't asked for on this phone. Only carry on if this is your email address." />
       )}
       <SignInSubmitButton label="Sign in" form={form} />
-      <PillButton
-        label="Continue as a guest"
-        variant="outline"
-        size="large"
-        onPress={onClose}
-      />
+      <CancelSignInButton onPress={onClose} />
     </SignInLayout>
   );
 }
