@@ -1,10 +1,10 @@
-import { useEvent } from "expo";
 import { useFocusEffect } from "expo-router";
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useMusicPlayer } from "../../lib/contexts/PlaybackContext";
 import { usePalette } from "../../lib/hooks/usePalette";
+import { useVideoStatus } from "../../lib/hooks/useVideoStatus";
 
 // The app is portrait only, so the native controls' full-screen button is the way to watch in landscape.
 const FULLSCREEN_OPTIONS = { enable: true, orientation: "landscape" };
@@ -14,9 +14,7 @@ export default function VideoStream({ video, onError }) {
   const palette = usePalette();
   const { pausePlayback: pauseMusic } = useMusicPlayer();
   const player = useVideoPlayer({ uri: video.videoUrl });
-  const { status } = useEvent(player, "statusChange", {
-    status: player.status,
-  });
+  const status = useVideoStatus(player);
   const [isNativeFullscreen, setIsNativeFullscreen] = useState(false);
   const notifyError = useEffectEvent(onError);
 

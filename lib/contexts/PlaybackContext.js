@@ -1,4 +1,5 @@
 import { createContext, use, useEffect, useState } from "react";
+import { AppState, Platform } from "react-native";
 import { useGuideCollection } from "../hooks/useGuideCollection";
 import { useStoreState } from "../hooks/useStoreState";
 import { createMusicPlayer } from "../playback/musicPlayer";
@@ -27,6 +28,17 @@ export function PlaybackProvider({ children }) {
   }, [musicPlayer, tracks]);
 
   useEffect(() => musicPlayer.stopPlayback, [musicPlayer]);
+
+  useEffect(() => {
+    // On iOS, a released video player clears the lock-screen controls asynchronously, with no completion
+    // event. They are only visible outside the app, so they are restored whenever the user leaves it.
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (Platform.OS === "ios" && appState !== "active") {
+        musicPlayer.restoreAudioSession();
+      }
+    });
+    return () => subscription.remove();
+  }, [musicPlayer]);
 
   return <PlaybackContext value={musicPlayer}>{children}</PlaybackContext>;
 }

@@ -1,11 +1,12 @@
 import { setAudioModeAsync } from "expo-audio";
 import { reportError } from "../reportError";
 
-// A call resets every field that it omits, and lock-screen controls require "doNotMix".
+// A call resets every field that it omits.
 const AUDIO_MODE = {
   playsInSilentMode: true,
   shouldPlayInBackground: true,
-  interruptionMode: "doNotMix",
+  // Lock-screen controls require exclusive audio. With "doNotMix", Android resumes the interrupted app at every pause or skip.
+  interruptionMode: "doNotMixPersistent",
 };
 
 const LOCK_SCREEN_OPTIONS = {

@@ -102,6 +102,7 @@ export function createMusicPlayer({ onTrackError }) {
     skipToNextTrack: () => queue && skipToNextTrack(),
     skipToPreviousTrack: () => queue && skipToPreviousTrack(),
     pausePlayback: () => queue?.pausePlayback(),
+    restoreAudioSession: () => queue?.activateSession(),
     seekToPosition: (elapsedSec) => queue?.seekToPosition(elapsedSec),
     setTracks(sortedTracks) {
       tracks = sortedTracks;

@@ -21,7 +21,7 @@ test("the music continues when the phone is locked", async () => {
   expect(mediaSystem.audioMode).toEqual({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
-    interruptionMode: "doNotMix",
+    interruptionMode: "doNotMixPersistent",
   });
 });
 

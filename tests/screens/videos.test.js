@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import {
   failPlayingStream,
   listRequestedFiles,
+  pressLockScreenControl,
   setStreamFault,
 } from "../support/mediaControls";
 import { mediaSystem } from "../support/nativeMedia/mediaSystem";
@@ -20,6 +21,16 @@ beforeEach(() => createTestVideos(["Beach", "Boat"]));
 async function openFirstVideo() {
   const app = await renderApp({ location: "/videos" });
   await pressButton("Play Beach");
+  return app;
+}
+
+/** Plays music, then opens and closes a video. */
+async function interruptMusicWithVideo() {
+  const app = await renderPlayingMusic();
+  await app.navigate("/videos");
+  await pressButton("Play Beach");
+  await pressButton("Close");
+  await waitUntil(() => mediaSystem.videoPlayers.size === 0);
   return app;
 }
 
@@ -50,16 +61,21 @@ test("pauses the music for a video", async () => {
   await waitForPlayingFiles(["beach.mp4"]);
 });
 
+test("resumes the music from the lock screen after a video", async () => {
+  const app = await interruptMusicWithVideo();
+  await app.moveToBackground();
+
+  pressLockScreenControl("play");
+
+  await waitForPlayingFiles(["alpha.mp3"]);
+});
+
 test("restores the audio mode and the lock screen when the music resumes after a video", async () => {
-  const app = await renderPlayingMusic();
-  await app.navigate("/videos");
-  await pressButton("Play Beach");
-  await pressButton("Close");
-  await waitUntil(() => mediaSystem.videoPlayers.size === 0);
+  await interruptMusicWithVideo();
 
   await pressButton("Play");
 
-  expect(mediaSystem.audioMode.interruptionMode).toBe("doNotMix");
+  expect(mediaSystem.audioMode.interruptionMode).toBe("doNotMixPersistent");
   expect(mediaSystem.lockScreen.metadata.title).toBe("Alpha");
 });
 
@@ -70,6 +86,14 @@ test("shows a stream error and plays the next video", async () => {
   failPlayingStream();
 
   expect(await screen.findByText("Can't play this track")).toBeOnTheScreen();
+  await waitForPlayingFiles(["boat.mp4"]);
+});
+
+test("plays the next video when one fails before its view has subscribed", async () => {
+  setStreamFault(getVideoUrl("Beach"), "immediate-error");
+
+  await openFirstVideo();
+
   await waitForPlayingFiles(["boat.mp4"]);
 });
 

@@ -35,7 +35,7 @@ export function listRequestedFiles() {
   return mediaSystem.requestedUrls.map(getFileName);
 }
 
-/** Sets the result of later requests for `url`. `fault` is "error", "stall" or null. */
+/** Sets the result of later requests for `url`. `fault` is "error", "immediate-error" (video only), "stall" or null. */
 export function setStreamFault(url, fault) {
   mediaSystem.faultsByUrl.set(url, fault);
 }
@@ -77,10 +77,10 @@ export function lockPhone() {
 
 /** `command` is "play", "pause", "next" or "previous". It acts on the native playlist directly. */
 export function pressLockScreenControl(command) {
-  const { playlist, options } = mediaSystem.lockScreen;
+  const { playlist, options, hasPlayPauseHandlers } = mediaSystem.lockScreen;
   const isShown = {
-    play: true,
-    pause: true,
+    play: hasPlayPauseHandlers,
+    pause: hasPlayPauseHandlers,
     next: options.showNextTrack,
     previous: options.showPreviousTrack,
   }[command];

@@ -2,6 +2,8 @@ import { Platform } from "react-native";
 import { FakeSharedObject } from "./FakeSharedObject";
 import { mediaSystem, requestStream } from "./mediaSystem";
 
+const LOAD_ERROR = { message: "Failed to load the player item" };
+
 /** Follows expo-video's VideoPlayer.swift and VideoPlayer.kt. */
 export class FakeVideoPlayer extends FakeSharedObject {
   status = "loading";
@@ -11,19 +13,20 @@ export class FakeVideoPlayer extends FakeSharedObject {
     super();
     this.uri = uri;
     mediaSystem.videoPlayers.add(this);
+    this.outcome = requestStream(uri);
+    this.scheduleTask(() => {
+      if (this.outcome === "error") this.setStatus("error", LOAD_ERROR);
+      if (this.outcome === "ready") this.setStatus("readyToPlay");
+    });
   }
 
   get playing() {
     return this.isPlayRequested && this.status === "readyToPlay";
   }
 
-  /** Loading starts with the first listener, because a real response is slower than React's effects. */
+  /** Loading runs on another thread, so an "immediate-error" is emitted before the first listener exists. */
   addListener(eventName, listener) {
-    this.loadTimeoutId ??= this.scheduleTask(() => {
-      const outcome = requestStream(this.uri);
-      if (outcome === "error") this.failItem();
-      if (outcome === "ready") this.setStatus("readyToPlay");
-    });
+    if (this.outcome === "immediate-error") this.status = "error";
     return super.addListener(eventName, listener);
   }
 
@@ -33,7 +36,9 @@ export class FakeVideoPlayer extends FakeSharedObject {
   }
 
   failItem() {
-    this.setStatus("error", { message: "Failed to load the player item" });
+    this.setStatus("error", LOAD_ERROR);
+    // VideoPlayerObserver.swift reports an empty buffer as "loading", even for a failed item.
+    if (Platform.OS === "ios") this.setStatus("loading");
   }
 
   play() {
@@ -51,8 +56,10 @@ export class FakeVideoPlayer extends FakeSharedObject {
   release() {
     super.release();
     mediaSystem.videoPlayers.delete(this);
-    // NowPlayingManager.swift clears the now-playing data, whichever module set it.
-    if (Platform.OS === "ios" && mediaSystem.lockScreen)
+    // NowPlayingManager.swift clears the now-playing data and the play and pause handlers, whichever module set them.
+    if (Platform.OS === "ios" && mediaSystem.lockScreen) {
       mediaSystem.lockScreen.metadata = null;
+      mediaSystem.lockScreen.hasPlayPauseHandlers = false;
+    }
   }
 }
