@@ -40,7 +40,7 @@ export default function MusicScreen() {
         renderItem={({ item }) => <TrackRow track={item} />}
         header={
           <>
-            {syncState.isOffline && <StreamingNotice />}
+            <StreamingNotice syncState={syncState} />
             {displayedTrack && <CurrentTrackCard track={displayedTrack} />}
           </>
         }

@@ -1,8 +1,11 @@
 import { CONNECTION_REQUIRED_MESSAGE } from "../lib/playback/playbackLabels";
 import MetadataLine from "./MetadataLine";
 
-/** Goes under the offline note of a list whose items are streamed. */
-export default function StreamingNotice() {
+/** Goes under the offline note of a list whose items are streamed. `syncState` is from useGuideCollection. */
+export default function StreamingNotice({ syncState }) {
+  if (!syncState.isOffline || syncState.documents.length === 0) {
+    return null;
+  }
   return (
     <MetadataLine
       icon="wifi"

@@ -19,7 +19,7 @@ export default function VideoListScreen() {
         data={sortByPosition(syncState.documents)}
         keyExtractor={(video) => video.id}
         renderItem={({ item }) => <VideoCard video={item} />}
-        header={syncState.isOffline && <StreamingNotice />}
+        header={<StreamingNotice syncState={syncState} />}
         emptyNotice={
           <EmptyListNotice
             icon="videocam-outline"

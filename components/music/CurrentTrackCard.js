@@ -1,7 +1,9 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { usePlaybackField } from "../../lib/contexts/PlaybackContext";
 import { RADII, SPACING } from "../../lib/designTokens";
+import { BUFFERING_LABEL } from "../../lib/playback/playbackLabels";
 import AppText from "../AppText";
+import BrandGradient from "../guide/BrandGradient";
 import PhotoCaption from "../PhotoCaption";
 import RemoteImage from "../RemoteImage";
 
@@ -16,7 +18,7 @@ function useStatusLabel() {
     return "First up";
   }
   if (isBuffering) {
-    return "Loading…";
+    return BUFFERING_LABEL;
   }
   return isPlaying ? "Now playing" : "Paused";
 }
@@ -28,7 +30,7 @@ export default function CurrentTrackCard({ track }) {
   return (
     <RemoteImage
       uri={track.artworkUrl}
-      fallbackIcon="musical-notes"
+      fallback={<BrandGradient />}
       style={[styles.card, { minHeight }]}
     >
       <PhotoCaption>

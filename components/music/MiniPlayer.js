@@ -7,6 +7,7 @@ import {
 } from "../../lib/contexts/PlaybackContext";
 import { SPACING } from "../../lib/designTokens";
 import { useThemedStyles } from "../../lib/hooks/useThemedStyles";
+import { BUFFERING_LABEL } from "../../lib/playback/playbackLabels";
 import PressableControl from "../PressableControl";
 import RoundIconButton from "../RoundIconButton";
 import TitleBlock from "../TitleBlock";
@@ -41,7 +42,7 @@ export default function MiniPlayer() {
             variant="bodyBold"
             numberOfLines={1}
             title={track.title}
-            subtitle={isBuffering ? "Loading…" : track.artist}
+            subtitle={isBuffering ? BUFFERING_LABEL : track.artist}
           />
         </PressableControl>
         <PlayPauseButton trackId={track.id} size={40} />

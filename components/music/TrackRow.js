@@ -4,7 +4,10 @@ import { useMusicPlayer } from "../../lib/contexts/PlaybackContext";
 import { SPACING } from "../../lib/designTokens";
 import { useStoreState } from "../../lib/hooks/useStoreState";
 import { useThemedStyles } from "../../lib/hooks/useThemedStyles";
-import { formatPlaybackTime } from "../../lib/playback/playbackLabels";
+import {
+  BUFFERING_LABEL,
+  formatPlaybackTime,
+} from "../../lib/playback/playbackLabels";
 import AppIcon from "../AppIcon";
 import AppText from "../AppText";
 import SurfaceCard from "../SurfaceCard";
@@ -22,6 +25,10 @@ function TrackRow({ track }) {
     store,
     (state) => isCurrent && state.isPlaying,
   );
+  const isBuffering = useStoreState(
+    store,
+    (state) => isCurrent && state.isBuffering,
+  );
 
   return (
     <SurfaceCard
@@ -33,7 +40,7 @@ function TrackRow({ track }) {
       <TrackArtwork track={track} size={52} />
       <TitleBlock
         title={track.title}
-        subtitle={track.artist}
+        subtitle={isBuffering ? BUFFERING_LABEL : track.artist}
         color={isCurrent ? "accent" : "text"}
         numberOfLines={2}
       />

@@ -5,6 +5,7 @@ import { RADII, SPACING } from "../../lib/designTokens";
 import { useThemedStyles } from "../../lib/hooks/useThemedStyles";
 import AppIcon from "../AppIcon";
 import AppText from "../AppText";
+import BrandGradient from "../guide/BrandGradient";
 import RemoteImage from "../RemoteImage";
 import SurfaceCard from "../SurfaceCard";
 
@@ -20,7 +21,7 @@ function VideoCard({ video }) {
     >
       <RemoteImage
         uri={video.thumbnailUrl}
-        fallback={<View />}
+        fallback={<BrandGradient />}
         style={styles.thumbnail}
       >
         <View style={styles.playBadge}>

@@ -88,6 +88,16 @@ describe("Music", () => {
     expect(getAudioPosition()).toBe(18);
   });
 
+  test("marks the row of a track that is buffering", async () => {
+    setStreamFault(getAudioUrl("Beta"), "stall");
+    await renderPlayingMusic();
+
+    await pressButton("Play Beta by DJ Test");
+
+    const row = screen.getByRole("button", { name: "Pause Beta by DJ Test" });
+    expect(within(row).getByText("Loading…")).toBeOnTheScreen();
+  });
+
   test("shows a stream error and plays the next track", async () => {
     setStreamFault(getAudioUrl("Beta"), "error");
     await renderPlayingMusic();
