@@ -2,6 +2,7 @@ import { getFirestore } from "firebase-admin/firestore";
 import { runWithoutTriggers } from "../../dev/backend/emulatorHub";
 import { findAuthUser } from "../../functions/auth/authUsers";
 import { getObjectStore } from "../../functions/clients/objectStore";
+import { HOUR_MS } from "../../functions/domain/durations";
 import { deleteUserAccount } from "../../functions/users/deleteUserAccount";
 import { deleteUserData } from "../../functions/users/deleteUserData";
 import { purgeUserDataHourly } from "../../functions/users/purgeUserDataHourly";
@@ -9,7 +10,11 @@ import { createActiveAccount } from "../support/activeAccount";
 import { BACKEND_PORTS } from "../support/backendPorts";
 import { callHandler } from "../support/callHandler";
 import { createTestAttendance, createTestMessages } from "../support/chatData";
-import { readCollection, readDocument } from "../support/database";
+import {
+  readCollection,
+  readDocument,
+  updateDocument,
+} from "../support/database";
 import { createTestEvent, createTestUser } from "../support/testData";
 import {
   failObjectStoreRequests,
@@ -101,6 +106,9 @@ test("completes an interrupted deletion hourly, and removes its record once a pa
   const { user } = await createActiveAccount();
   await runWithoutTriggers(BACKEND_PORTS, async () => {
     await callHandler(deleteUserAccount, user);
+    await updateDocument(`accountDeletions/${user.id}`, {
+      requestedAt: Date.now() - HOUR_MS,
+    });
 
     await purgeUserDataHourly.run({});
     expect(await searchPersonalData(user)).toEqual([]);
@@ -109,6 +117,16 @@ test("completes an interrupted deletion hourly, and removes its record once a pa
     await purgeUserDataHourly.run({});
     expect(await readCollection("accountDeletions")).toEqual([]);
   });
+});
+
+test("keeps a recent record although a pass finds nothing, because a call can still be in flight", async () => {
+  const user = await createTestUser();
+  await callHandler(deleteUserAccount, user);
+  await deleteUserData(user.id, KEEP_MESSAGES);
+
+  await purgeUserDataHourly.run({});
+
+  expect(await readCollection("accountDeletions")).toHaveLength(1);
 });
 
 describe("deleteUserData", () => {

@@ -4,6 +4,8 @@ import sharp from "sharp";
 import { BLOCKED_TERMS_PATH } from "../../functions/domain/blockedTerms";
 import { DAY_MS } from "../../functions/domain/durations";
 import { getResortDate } from "../../functions/domain/resortTime";
+import { deletePhoto } from "../../lib/api/photos";
+import * as uploadApi from "../../lib/api/uploads";
 import { signInWithCode } from "../support/accountActions";
 import { submitMessage } from "../support/chatScreen";
 import {
@@ -48,16 +50,37 @@ function renderGallery(options) {
   return renderApp({ user, location: "/gallery", ...options });
 }
 
+function createPause() {
+  let resume;
+  const resumePromise = new Promise((resolve) => {
+    resume = resolve;
+  });
+  return { resumePromise, resume };
+}
+
 /** Holds the next transfer at 50%. Returns the function that lets it finish. */
 function pauseNextTransfer() {
-  let resumeTransfer;
-  const resumePromise = new Promise((resolve) => {
-    resumeTransfer = resolve;
-  });
+  const { resumePromise, resume } = createPause();
   sendUploadRequest.mockImplementationOnce((url, options) =>
     resumePromise.then(() => fetch(url, options)),
   );
-  return resumeTransfer;
+  return resume;
+}
+
+/** Holds the next submitPhoto call. Returns the function that sends it, which resolves with the response. */
+function pauseNextSubmission() {
+  const { submitPhoto } = uploadApi;
+  const { resumePromise, resume } = createPause();
+  const submitSpy = jest
+    .spyOn(uploadApi, "submitPhoto")
+    .mockImplementationOnce((firebase, fields) =>
+      resumePromise.then(() => submitPhoto(firebase, fields)),
+    );
+
+  return function resumeSubmission() {
+    resume();
+    return submitSpy.mock.results[0].value;
+  };
 }
 
 /** Sets tomorrow's count too, so that the test can run across midnight. */
@@ -255,6 +278,24 @@ describe("a queued photo", () => {
     await waitForPhotoLabels([]);
   });
 
+  test("stays deleted when the server was storing it at that moment", async () => {
+    const app = await renderGallery();
+    const resumeSubmission = pauseNextSubmission();
+    await uploadLibraryPhoto();
+    await pressButton("Photo, Uploading 100%");
+    await pressButton("Delete photo");
+    await pressDialogButton("Delete");
+    // This round trip gives an early deletePhoto the time to overtake the submission.
+    await deletePhoto(app.services.firebase, { photoId: "absent" });
+
+    await resumeSubmission();
+
+    await waitUntil(async () =>
+      expect(await readCollection("photos")).toEqual([]),
+    );
+    expect(await listUserKeys(user)).toEqual([]);
+  });
+
   test("that is the 21st of the day says so, and can be tried again later", async () => {
     await setDailyPhotoCount(20);
     await renderGallery();
@@ -269,6 +310,20 @@ describe("a queued photo", () => {
     await pressButton("Try again");
 
     await waitForStoredPhoto();
+  });
+
+  test("that is refused while another screen is open shows a toast", async () => {
+    await setDailyPhotoCount(20);
+    const app = await renderGallery();
+    const resumeTransfer = pauseNextTransfer();
+    await uploadLibraryPhoto();
+    await app.navigate("/more");
+
+    resumeTransfer();
+
+    expect(
+      await screen.findByText("A photo wasn't uploaded"),
+    ).toBeOnTheScreen();
   });
 
   test("with a blocked term in its caption says so, and can be reworded", async () => {
