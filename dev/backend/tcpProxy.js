@@ -8,7 +8,8 @@ export async function startTcpProxy({
   port = 0,
   targetPort,
 }) {
-  const clientSockets = new Set();
+  const targetSocketsByClient = new Map();
+  let orphanedSockets = [];
   let isConnected = true;
   let pendingDrop = null;
 
@@ -18,7 +19,7 @@ export async function startTcpProxy({
       port: targetPort,
       noDelay: true,
     });
-    clientSockets.add(clientSocket);
+    targetSocketsByClient.set(clientSocket, targetSocket);
     clientSocket.on("data", (chunk) => {
       if (!pendingDrop || !chunk.includes(pendingDrop.requestText)) return;
       const { onDrop } = pendingDrop;
@@ -30,16 +31,27 @@ export async function startTcpProxy({
       });
     });
     clientSocket.on("close", () => {
-      clientSockets.delete(clientSocket);
-      targetSocket.destroy();
+      if (targetSocketsByClient.delete(clientSocket)) targetSocket.destroy();
     });
     targetSocket.on("error", () => clientSocket.destroy());
     clientSocket.pipe(targetSocket).pipe(clientSocket);
   }
 
+  function closeOrphanedSockets() {
+    orphanedSockets.forEach((socket) => socket.destroy());
+    orphanedSockets = [];
+  }
+
+  // As with a lost signal, the server's side stays open. The Firestore emulator fails any write that
+  // coincides with the end of a listener's connection, and a test often writes right after a cut.
   function cutConnections() {
     isConnected = false;
-    for (const socket of clientSockets) socket.destroy();
+    closeOrphanedSockets();
+    for (const [clientSocket, targetSocket] of targetSocketsByClient) {
+      orphanedSockets.push(targetSocket.unpipe(clientSocket).resume());
+      clientSocket.destroy();
+    }
+    targetSocketsByClient.clear();
   }
 
   const server = createServer({ noDelay: true }, (clientSocket) => {
@@ -63,6 +75,7 @@ export async function startTcpProxy({
     },
     async close() {
       cutConnections();
+      closeOrphanedSockets();
       await once(server.close(), "close");
     },
   };
