@@ -11,7 +11,11 @@ const RECORDS_KEY = buildPublicCacheKey("reminderRecords");
 
 let lastUpdate = Promise.resolve();
 
-async function updateReminders(reminderScheduler, computeRecords) {
+/** `canCancel(eventId)` protects the reminders whose records may only be missing from the cache. */
+async function updateReminders(
+  reminderScheduler,
+  { computeRecords, canCancel },
+) {
   const records = computeRecords(
     (await readStoredValue(AsyncStorage, RECORDS_KEY)) ?? [],
   );
@@ -23,9 +27,9 @@ async function updateReminders(reminderScheduler, computeRecords) {
     nowMs: Date.now(),
   });
   await Promise.all(
-    obsoleteReminders.map(({ eventId }) =>
-      reminderScheduler.cancelReminder(eventId),
-    ),
+    obsoleteReminders
+      .filter(({ eventId }) => canCancel(eventId))
+      .map(({ eventId }) => reminderScheduler.cancelReminder(eventId)),
   );
   if (
     missingReminders.length > 0 &&
@@ -40,27 +44,42 @@ async function updateReminders(reminderScheduler, computeRecords) {
 }
 
 /** Updates run one at a time, because each reads what the previous one wrote. */
-function enqueueUpdate(reminderScheduler, computeRecords) {
+function enqueueUpdate(reminderScheduler, update) {
   lastUpdate = lastUpdate
-    .then(() => updateReminders(reminderScheduler, computeRecords))
+    .then(() => updateReminders(reminderScheduler, update))
     .catch(reportError);
   return lastUpdate;
 }
 
 /** Schedules the reminders of `records`, and cancels all others. */
 export function syncReminders(reminderScheduler, records) {
-  return enqueueUpdate(reminderScheduler, (storedRecords) =>
-    applyNewerRecords(records, storedRecords),
-  );
+  return enqueueUpdate(reminderScheduler, {
+    computeRecords: (storedRecords) =>
+      applyNewerRecords(records, storedRecords),
+    canCancel: () => true,
+  });
+}
+
+/** Schedules the reminders of `records`, which cover only `eventIds`, and keeps those of all other events. */
+export function syncRemindersOfEvents(reminderScheduler, records, eventIds) {
+  return enqueueUpdate(reminderScheduler, {
+    computeRecords: (storedRecords) => [
+      ...storedRecords.filter(({ eventId }) => !eventIds.includes(eventId)),
+      ...applyNewerRecords(records, storedRecords),
+    ],
+    canCancel: (eventId) => eventIds.includes(eventId),
+  });
 }
 
 /** Applies data-only pushes to the reminders. Call it from the entry point: a background launch renders nothing. */
 export function subscribeToReminderUpdates({ pushGateway, reminderScheduler }) {
   return pushGateway.onReceive(async ({ type, ...record }) => {
     if (type === NOTIFICATION_TYPE.reminderUpdate) {
-      await enqueueUpdate(reminderScheduler, (storedRecords) =>
-        applyNewerRecords(storedRecords, [record]),
-      );
+      await enqueueUpdate(reminderScheduler, {
+        computeRecords: (storedRecords) =>
+          applyNewerRecords(storedRecords, [record]),
+        canCancel: (eventId) => eventId === record.eventId,
+      });
     }
   });
 }

@@ -1,5 +1,7 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import { subscribeToReminderUpdates } from "../../lib/notifications/reminderSync";
+import { buildAccountCacheKey } from "../../lib/offline/storageKeys";
 import { signOutOnScreen } from "../support/accountActions";
 import { createTestAttendance } from "../support/chatData";
 import { updateDocument } from "../support/database";
@@ -103,6 +105,24 @@ test("schedules a reminder on attending offline, and cancels it on withdrawing",
   await pressButton("You're going");
 
   await waitForReminders([]);
+});
+
+test("adds a reminder and keeps the others while the stored attendance is unknown", async () => {
+  const otherEvent = await createTestEvent({ title: "Boat Party" });
+  const app = await renderAsAttendee();
+  await app.disconnect();
+  await app.restart({
+    location: `/events/${otherEvent.id}`,
+    onClosed: () =>
+      AsyncStorage.removeItem(buildAccountCacheKey(user.id, "attendance")),
+  });
+
+  await pressButton("I'm going");
+
+  await waitForReminders([
+    ORIGINAL_REMINDER,
+    expect.objectContaining({ title: "Boat Party" }),
+  ]);
 });
 
 test("keeps one reminder, at 20:00, when the event moves to 21:00, and none once it is cancelled", async () => {
