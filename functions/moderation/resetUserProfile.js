@@ -3,7 +3,6 @@ import { onCall } from "firebase-functions/https";
 import * as v from "valibot";
 import { requireEditor } from "../common/callers.js";
 import { parseArguments } from "../common/parseArguments.js";
-import { ROOM_CONVERSATION_ID } from "../domain/conversationId.js";
 import { idSchema } from "../domain/fieldSchemas.js";
 import { RESET_DISPLAY_NAME } from "../domain/reports.js";
 import { removeAvatar } from "../photos/removeAvatar.js";
@@ -21,10 +20,11 @@ async function resetDisplayName(userId) {
     .collection("users")
     .doc(userId)
     .update({ displayName: RESET_DISPLAY_NAME });
-  // A trigger copies the name to conversations, but each room message shows its own copy.
+  // A trigger copies the name to conversations, but each message shows its own copy.
   const messages = await firestore
-    .collection(`conversations/${ROOM_CONVERSATION_ID}/messages`)
+    .collectionGroup("messages")
     .where("senderId", "==", userId)
+    .select()
     .get();
   await updateDocuments(messages.docs, {
     senderDisplayName: RESET_DISPLAY_NAME,

@@ -1,12 +1,18 @@
 import { FieldValue, getFirestore } from "firebase-admin/firestore";
 import { copyProfileChange } from "../../functions/chat/copyProfileChange";
+import { resetUserProfile } from "../../functions/moderation/resetUserProfile";
+import { callHandler } from "../support/callHandler";
 import {
   createTestAttendance,
   createTestUserPair,
   sendDirectMessage,
 } from "../support/chatData";
-import { readDocument, updateDocument } from "../support/database";
-import { createTestEvent } from "../support/testData";
+import {
+  readCollection,
+  readDocument,
+  updateDocument,
+} from "../support/database";
+import { createTestEvent, createTestUser } from "../support/testData";
 import { captureTriggerEvent } from "../support/triggerEvents";
 import { waitUntil } from "../support/waitUntil";
 
@@ -45,6 +51,20 @@ test.each([
   await updateProfile(fields);
 
   await waitForMemberProfile(fields);
+});
+
+test("leaves no copy of a name that an editor resets in a direct conversation", async () => {
+  const editor = await createTestUser({ role: "editor" });
+
+  await callHandler(resetUserProfile, editor, {
+    userId: ana.id,
+    fieldName: "displayName",
+  });
+
+  expect(await readCollection(`${conversationPath}/messages`)).toMatchObject([
+    { senderDisplayName: "Holidaymaker" },
+  ]);
+  await waitForMemberProfile({ displayName: "Holidaymaker" });
 });
 
 test("copies allowContact to the user's attendance", async () => {
