@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { isUserSuspended } from "../../functions/domain/profile";
 import { RADII, SPACING } from "../../lib/designTokens";
 import { useCurrentTime } from "../../lib/hooks/useCurrentTime";
+import { useIsOffline } from "../../lib/hooks/useIsOffline";
 import { useModerationActions } from "../../lib/hooks/useModerationActions";
 import { formatRecentTime } from "../../lib/timeLabels";
 import PillButton from "../PillButton";
@@ -10,9 +11,9 @@ import SurfaceCard from "../SurfaceCard";
 import TitleBlock from "../TitleBlock";
 import UserAvatar from "../UserAvatar";
 
-function getAuthorName(profile) {
+function getAuthorName(profile, { isOffline }) {
   if (profile === undefined) {
-    return "Loading…";
+    return isOffline ? "Name not available offline" : "Loading…";
   }
   return profile?.displayName ?? "Deleted user";
 }
@@ -61,6 +62,7 @@ export default function ModerationCard({
   children,
 }) {
   const nowMs = useCurrentTime();
+  const isOffline = useIsOffline();
 
   return (
     <SurfaceCard testID="moderation-card" style={styles.card}>
@@ -71,7 +73,7 @@ export default function ModerationCard({
           size={38}
         />
         <TitleBlock
-          title={getAuthorName(profile)}
+          title={getAuthorName(profile, { isOffline })}
           subtitle={formatRecentTime(createdAt, nowMs)}
           numberOfLines={2}
         />

@@ -1,5 +1,6 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { cleanup, screen, userEvent } from "@testing-library/react-native";
 import { getFirestore } from "firebase-admin/firestore";
+import { doc, getDocFromServer } from "firebase/firestore";
 import { getObjectStore } from "../../functions/clients/objectStore";
 import { reportPhoto } from "../../functions/moderation/reportPhoto";
 import { reportUser } from "../../functions/moderation/reportUser";
@@ -17,6 +18,7 @@ import {
   reportMessageByNewUsers,
 } from "../support/moderationData";
 import { renderApp } from "../support/renderApp";
+import { addTestCleanup } from "../support/testCleanup";
 import { createTestUser } from "../support/testData";
 import { createTestPhoto } from "../support/testPhotos";
 import { pressButton } from "../support/userActions";
@@ -169,6 +171,24 @@ describe("Reports", () => {
     expect(screen.getByText("You idiot")).toBeOnTheScreen();
   });
 
+  test("names what it cannot load when it is opened offline from Editor home", async () => {
+    const photo = await createTestPhoto({ ownerId: author.id });
+    await callHandler(reportPhoto, editor, {
+      photoId: photo.id,
+      reason: "spam",
+    });
+    const app = await renderApp({ user: editor, location: "/editor" });
+    await screen.findByLabelText("Reports: 1");
+    await app.disconnect();
+
+    await pressButton("Reports: 1");
+
+    expect(
+      await screen.findByText("Name not available offline"),
+    ).toBeOnTheScreen();
+    expect(screen.getByText("Photo not available offline")).toBeOnTheScreen();
+  });
+
   test("says that it is offline, and loads on reconnection", async () => {
     await createReportedMessage(["spam"]);
     const app = await renderReports({ isOffline: true });
@@ -195,12 +215,24 @@ test("Suspensions lifts a suspension", async () => {
 });
 
 describe("Blocked terms", () => {
-  function renderBlockedTerms(options) {
-    return renderApp({
+  /**
+   * The emulator fails the next write to a document whose listener was cut instead of removed, and other
+   * tests write this one. The read follows the removal on the same stream, so its response confirms it.
+   */
+  async function removeListeners({ firestore }) {
+    await cleanup();
+    await getDocFromServer(doc(firestore, "venues", "absent"));
+  }
+
+  async function renderBlockedTerms({ isOffline = false } = {}) {
+    const app = await renderApp({
       user: editor,
       location: "/editor/blocked-terms",
-      ...options,
+      isOffline,
     });
+    if (!isOffline) {
+      addTestCleanup(() => removeListeners(app.services.firebase));
+    }
   }
 
   async function submitTerms(text) {
@@ -229,6 +261,7 @@ describe("Blocked terms", () => {
 
   test("shows an inline error for a term of only punctuation", async () => {
     await renderBlockedTerms();
+    await screen.findByText("No blocked terms yet");
 
     await submitTerms("***");
 
