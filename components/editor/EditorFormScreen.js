@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 import { useFormState } from "react-hook-form";
 import { ImageUploadContext } from "../../lib/contexts/ImageUploadContext";
 import { useToastMessage } from "../../lib/contexts/OverlayContext";
 import { useBackNavigation } from "../../lib/hooks/useBackNavigation";
 import { useContentImageUpload } from "../../lib/hooks/useContentImageUpload";
-import { useUnsavedChangesGuard } from "../../lib/hooks/useUnsavedChangesGuard";
+import { useFormExit } from "../../lib/hooks/useFormExit";
 import FormScrollView from "../FormScrollView";
 import RoundIconButton from "../RoundIconButton";
 import ScreenContainer from "../ScreenContainer";
@@ -26,20 +26,15 @@ export default function EditorFormScreen({
   const navigateBack = useBackNavigation();
   const imageUpload = useContentImageUpload();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const [isComplete, setIsComplete] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
-  useUnsavedChangesGuard(isDirty && !isComplete);
-
-  // An effect navigates, so that a response which arrives after the editor has left closes no other screen.
-  const closeScreen = useEffectEvent(navigateBack);
-  useEffect(() => {
-    if (isComplete) {
-      closeScreen();
-    }
-  }, [isComplete]);
+  const closeForm = useFormExit(isDirty);
 
   const submitForm = form.handleSubmit(
-    async (fields) => setIsComplete(await onSave(fields)),
+    async (fields) => {
+      if (await onSave(fields)) {
+        closeForm();
+      }
+    },
     () =>
       showToast({
         kind: "warning",
@@ -50,7 +45,9 @@ export default function EditorFormScreen({
 
   async function handleDeletePress() {
     setIsDeleting(true);
-    setIsComplete(await onDelete());
+    if (await onDelete()) {
+      closeForm();
+    }
     setIsDeleting(false);
   }
 
