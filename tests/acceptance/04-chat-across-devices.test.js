@@ -1,52 +1,56 @@
 import { randomUUID } from "node:crypto";
-import { screen } from "@testing-library/react-native";
+import { performance } from "node:perf_hooks";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { callFunction } from "../../lib/api/callFunction";
-import { subscribeToMessages } from "../../lib/api/messages";
 import { createTestUserPair } from "../support/chatData";
 import { renderConversation, submitMessage } from "../support/chatScreen";
-import { addTestCleanup } from "../support/testCleanup";
+import { observeRoom } from "../support/roomObserver";
 import { createTestClient } from "../support/testClient";
-import { waitUntil } from "../support/waitUntil";
 
 const DELIVERY_LIMIT_MS = 3000;
 
-function sendFromClient(firebase, body) {
-  return callFunction(firebase, "createChatMessage", {
+let secondDevice;
+
+function sendFromSecondDevice(body) {
+  return callFunction(secondDevice, "createChatMessage", {
     conversationId: "resort",
     clientId: randomUUID(),
     body,
   });
 }
 
-test("delivers a room message to the other device within 3 seconds, in both directions", async () => {
+// One untimed message from each device loads the function and the app's lazily required modules, and opens the connections.
+beforeEach(async () => {
   const { ana, ben } = await createTestUserPair();
-  const { firebase: secondDevice } = await createTestClient(ben);
-  const onData = jest.fn();
-  addTestCleanup(
-    subscribeToMessages(
-      secondDevice,
-      { conversationId: "resort", limitCount: 1 },
-      { onData },
-    ),
-  );
-  // The first call loads the function, which is not part of the delivery time.
-  await sendFromClient(secondDevice, "Evening all");
+  ({ firebase: secondDevice } = await createTestClient(ben));
+  await sendFromSecondDevice("Evening all");
   await renderConversation(ana);
-  await screen.findByText("Evening all");
+  await submitMessage("Hi Ben");
+  await screen.findByLabelText(/^You, \d\d:\d\d: Hi Ben$/);
+});
 
-  const questionSentAt = Date.now();
-  await submitMessage("Who's out tonight?");
-  await waitUntil(() =>
-    expect(onData).toHaveBeenLastCalledWith([
-      expect.objectContaining({ body: "Who's out tonight?" }),
-    ]),
+test("delivers a room message to another device within 3 seconds", async () => {
+  const { waitForNewestMessage } = await observeRoom(secondDevice);
+  await fireEvent.changeText(screen.getByLabelText("Message"), "Who's out?");
+  const sendButton = screen.getByRole("button", { name: "Send" });
+  const deliveryPromise = waitForNewestMessage(
+    (message) => message.body === "Who's out?",
   );
-  expect(Date.now() - questionSentAt).toBeLessThan(DELIVERY_LIMIT_MS);
 
-  const replySentAt = Date.now();
-  await sendFromClient(secondDevice, "We are!");
-  expect(
-    await screen.findByLabelText(/^From Ben, \d\d:\d\d: We are!$/),
-  ).toBeVisible();
-  expect(Date.now() - replySentAt).toBeLessThan(DELIVERY_LIMIT_MS);
+  const sentAtMs = performance.now();
+  await fireEvent.press(sendButton);
+  const deliveredAtMs = await deliveryPromise;
+
+  expect(deliveredAtMs - sentAtMs).toBeLessThan(DELIVERY_LIMIT_MS);
+});
+
+test("shows another device's room message within 3 seconds", async () => {
+  const sentAtMs = performance.now();
+  const sendPromise = sendFromSecondDevice("We are!");
+  const bubble = await screen.findByLabelText(/^From Ben, \d\d:\d\d: We are!$/);
+  const shownAtMs = performance.now();
+  await sendPromise;
+
+  expect(bubble).toBeVisible();
+  expect(shownAtMs - sentAtMs).toBeLessThan(DELIVERY_LIMIT_MS);
 });
