@@ -22,7 +22,7 @@ import MessageList from "./MessageList";
  */
 export default function ConversationView({
   conversationId,
-  recipientName = null,
+  recipientProfile = null,
   header,
   banner,
   emptyNotice,
@@ -44,8 +44,8 @@ export default function ConversationView({
     outbox.enqueue({
       id: clientId,
       type: "createChatMessage",
-      // The server ignores recipientName. The inbox shows it until the conversation is stored.
-      payload: { conversationId, clientId, body, recipientName },
+      // The server ignores recipientProfile. The inbox shows it until the conversation is stored.
+      payload: { conversationId, clientId, body, recipientProfile },
     });
     setLastSentClientId(clientId);
   }

@@ -46,7 +46,7 @@ export default function DirectConversation({ conversationId, initialProfile }) {
   return (
     <ConversationView
       conversationId={conversationId}
-      recipientName={recipientProfile?.displayName ?? fallbackTitle}
+      recipientProfile={recipientProfile ?? { displayName: fallbackTitle }}
       header={header}
       banner={
         recipientProfile &&

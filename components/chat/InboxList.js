@@ -16,6 +16,7 @@ export default function InboxList({ userId }) {
 
   return (
     <FlashList
+      testID="inbox-list"
       data={entries}
       keyExtractor={(entry) => entry.conversation.id}
       renderItem={({ item }) => <InboxRow {...item} userId={userId} />}

@@ -5,11 +5,12 @@ import { SHADOWS, SPACING } from "../../lib/designTokens";
 import { useMessageActions } from "../../lib/hooks/useMessageActions";
 import { useMessageListScroll } from "../../lib/hooks/useMessageListScroll";
 import PillButton from "../PillButton";
+import EarlierMessagesButton from "./EarlierMessagesButton";
 import MessageRow from "./MessageRow";
 
 /** Shows the `history` of useMessageHistory. It is an inverted FlatList, because FlashList jumps when older rows load. */
 export default function MessageList({ history, lastSentClientId, onEdit }) {
-  const { messages, hasMore, isLoadingMore, loadMore } = history;
+  const { messages, hasMore, isOffline, isLoadingMore, loadMore } = history;
   const { userId, isEditor } = useSession();
   const { offerActions, runAction } = useMessageActions();
   const { listRef, positionAnchor, unseenCount, handleScroll, scrollToNewest } =
@@ -43,13 +44,10 @@ export default function MessageList({ history, lastSentClientId, onEdit }) {
         contentContainerStyle={styles.content}
         ListFooterComponent={
           hasMore && (
-            <PillButton
-              label="Earlier messages"
-              variant="text"
-              size="small"
-              isBusy={isLoadingMore}
+            <EarlierMessagesButton
+              isOffline={isOffline}
+              isLoading={isLoadingMore}
               onPress={loadMore}
-              style={styles.loadButton}
             />
           )
         }
@@ -72,7 +70,6 @@ export default function MessageList({ history, lastSentClientId, onEdit }) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingVertical: SPACING.sm },
-  loadButton: { alignSelf: "center", marginVertical: SPACING.sm },
   unseenButton: {
     position: "absolute",
     alignSelf: "center",

@@ -24,13 +24,11 @@ export function addPendingConversations(
   );
   const conversationsById = new Map();
   for (const { payload, createdAt } of messageItems) {
-    const { conversationId: id, body, recipientName } = payload;
+    const { conversationId: id, body, recipientProfile } = payload;
     if (isDirectConversationId(id) && !storedIds.has(id)) {
       conversationsById.set(id, {
         id,
-        memberProfiles: {
-          [getOtherMemberId(id, userId)]: { displayName: recipientName },
-        },
+        memberProfiles: { [getOtherMemberId(id, userId)]: recipientProfile },
         lastMessageAt: createdAt,
         lastMessageSenderId: userId,
         lastMessagePreview: buildMessagePreview(body),

@@ -1,9 +1,12 @@
+import { buildDirectConversationId } from "../../functions/domain/conversationId";
 import {
   useConfirmDialog,
   useOptionSheet,
   useToastMessage,
 } from "../contexts/OverlayContext";
+import { useSession } from "../contexts/SessionContext";
 import { useBlocks } from "./useBlocks";
+import { useOutbox } from "./useOutbox";
 
 const BLOCK_OPTION = {
   value: "block",
@@ -21,10 +24,23 @@ const BLOCK_AND_REPORT_OPTION = {
 
 /** Returns functions that ask before changing the block on `{ userId, displayName }`. */
 export function useBlockFlow() {
+  const { userId: blockerId } = useSession();
   const { blockUser, unblockUser } = useBlocks();
+  const messageOutbox = useOutbox("messages");
   const selectOption = useOptionSheet();
   const requestConfirmation = useConfirmDialog();
   const showToast = useToastMessage();
+
+  /** A queued message could reach the server before the block, and a failed one would stay in a hidden conversation. */
+  function discardUnsentMessages(blockedId) {
+    const conversationId = buildDirectConversationId(blockerId, blockedId);
+    return Promise.all(
+      messageOutbox.store
+        .getState()
+        .filter((item) => item.payload.conversationId === conversationId)
+        .map((item) => messageOutbox.discard(item.id)),
+    );
+  }
 
   /** A block hides the content that the user might report, so `onReport`, if given, is offered with it. */
   async function confirmBlock(user, { onReport }) {
@@ -39,10 +55,9 @@ export function useBlockFlow() {
     if (selectedValue === null) {
       return;
     }
-    await blockUser(user);
-    if (selectedValue === "blockAndReport") {
-      await onReport();
-    } else {
+    await Promise.all([blockUser(user), discardUnsentMessages(user.userId)]);
+    const isReported = selectedValue === "blockAndReport" && (await onReport());
+    if (!isReported) {
       showToast({
         kind: "success",
         title: `${user.displayName} is blocked`,

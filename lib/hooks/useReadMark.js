@@ -4,7 +4,10 @@ import { AppState } from "react-native";
 import { useForegroundEffect } from "./useForegroundEffect";
 import { useOutbox } from "./useOutbox";
 
-/** Queues markConversationRead whenever the user can see a conversation that has unread messages. */
+/**
+ * Queues markConversationRead whenever the user can see a conversation that has unread messages.
+ * `lastReadMessageAt` is 0 until the history has loaded.
+ */
 export function useReadMark({
   conversationId,
   unreadCount,
@@ -16,6 +19,7 @@ export function useReadMark({
   function enqueueReadMark() {
     if (
       unreadCount > 0 &&
+      lastReadMessageAt > 0 &&
       isFocused &&
       AppState.currentState !== "background"
     ) {

@@ -3,6 +3,7 @@ import { deleteUserAccount } from "../../functions/users/deleteUserAccount";
 import { callHandler } from "../support/callHandler";
 import {
   createTestBlock,
+  createTestConversations,
   createTestMessages,
   createTestUserPair,
   sendDirectMessage,
@@ -15,6 +16,9 @@ import { countRenders } from "../support/renderCounter";
 import { createTestUser } from "../support/testData";
 import { pressButton } from "../support/userActions";
 import { waitUntil } from "../support/waitUntil";
+
+/** Shows the last rows of the first 50, which the FlashList mock lays out 100 high. */
+const INBOX_END_OFFSET = 4500;
 
 let ana;
 let ben;
@@ -70,6 +74,24 @@ describe("the Chat tab", () => {
     await sendRoomMessage(ben, { body: "Evening all" });
 
     expect(await screen.findByText("Ben: Evening all")).toBeVisible();
+  });
+
+  test("loads the 51st conversation at the end of the inbox, and opens it", async () => {
+    await createTestConversations(ana, { conversationCount: 51 });
+    await renderApp({ user: ana, location: "/chat" });
+    await screen.findByText("Contact 1");
+
+    await waitUntil(async () => {
+      await fireEvent.scroll(screen.getByTestId("inbox-list"), {
+        nativeEvent: { contentOffset: { x: 0, y: INBOX_END_OFFSET } },
+      });
+      return screen.queryByText("Contact 51");
+    });
+    await pressButton("Contact 51");
+
+    expect(
+      await screen.findByRole("heading", { name: "Contact 51" }),
+    ).toBeVisible();
   });
 
   test("leaves a message unread while the app is in the background", async () => {
@@ -151,6 +173,17 @@ describe("a conversation", () => {
     expect(getListedBodies()).toEqual(expectedBodies.slice(50));
     await scrollToOldestMessage();
     expect(getListedBodies()).toEqual(expectedBodies);
+  });
+
+  test("says that earlier messages need a connection while offline", async () => {
+    await createTestMessages(ben, { messageCount: 31 });
+    const app = await renderConversation(ana);
+
+    await app.disconnect();
+
+    expect(
+      await screen.findByText("Earlier messages need a connection."),
+    ).toBeVisible();
   });
 
   test("removes the text of an older message that is hidden after it was loaded", async () => {

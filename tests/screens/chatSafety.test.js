@@ -14,6 +14,7 @@ import {
   renderConversation,
   selectMessageAction,
   selectSheetOption,
+  submitMessage,
 } from "../support/chatScreen";
 import { readCollection, readDocument } from "../support/database";
 import { renderApp } from "../support/renderApp";
@@ -115,6 +116,34 @@ describe("blocking", () => {
     expect(await readDocument(`blocks/${ana.id}_${ben.id}`)).toMatchObject({
       blockedName: "Ben",
     });
+  });
+
+  test("confirms the block when its report is cancelled", async () => {
+    await renderConversation(ana);
+    await selectMessageAction("Cheap tickets here", "Block this person");
+    await selectSheetOption("Block and report");
+    await screen.findByText("Report this message");
+
+    await selectSheetOption("Cancel");
+
+    expect(await screen.findByText("Ben is blocked")).toBeOnTheScreen();
+  });
+
+  test("discards a message that is still queued for the blocked user", async () => {
+    await sendDirectMessage(ben, ana, { body: "Where are you staying?" });
+    const app = await renderConversation(ana, conversationId);
+    await screen.findByRole("heading", { name: "Ben" });
+    await app.disconnect();
+    await submitMessage("Room 12");
+
+    await pressButton("Report or block");
+    await selectSheetOption("Block this person");
+    await selectSheetOption("Block");
+    await pressButton("Unblock");
+    await pressDialogButton("Unblock");
+
+    expect(await screen.findByText("Where are you staying?")).toBeVisible();
+    expect(screen.queryByText("Room 12")).toBeNull();
   });
 
   test("hides an open direct conversation until the user is unblocked", async () => {

@@ -1,8 +1,15 @@
 import { randomUUID } from "node:crypto";
 import { getFirestore, Timestamp } from "firebase-admin/firestore";
-import { getMessageCollection } from "../../functions/chat/chatDocuments";
+import {
+  getConversationReference,
+  getMessageCollection,
+} from "../../functions/chat/chatDocuments";
 import { createChatMessage } from "../../functions/chat/createChatMessage";
-import { buildDirectConversationId } from "../../functions/domain/conversationId";
+import {
+  buildDirectConversationId,
+  getMemberIds,
+} from "../../functions/domain/conversationId";
+import { MINUTE_MS } from "../../functions/domain/durations";
 import { callHandler } from "./callHandler";
 import { readCollection, readDocument, writeDocument } from "./database";
 import { createTestUser } from "./testData";
@@ -71,6 +78,25 @@ export async function createTestMessages(
       createdAt: Timestamp.fromMillis(firstCreatedAt + index),
       hidden: false,
       ...overrides,
+    });
+  }
+  await batch.commit();
+}
+
+/** Writes conversations of `user` with "Contact 1" onwards, of which the first is the most recent. */
+export async function createTestConversations(user, { conversationCount }) {
+  const batch = getFirestore().batch();
+  for (let number = 1; number <= conversationCount; number += 1) {
+    const contactId = `contact-${number}`;
+    const conversationId = buildDirectConversationId(user.id, contactId);
+    batch.create(getConversationReference(conversationId), {
+      type: "direct",
+      memberIds: getMemberIds(conversationId),
+      memberProfiles: { [contactId]: { displayName: `Contact ${number}` } },
+      lastMessageAt: Timestamp.fromMillis(Date.now() - number * MINUTE_MS),
+      lastMessageSenderId: contactId,
+      lastMessagePreview: "Hello",
+      unreadCountByUserId: {},
     });
   }
   await batch.commit();

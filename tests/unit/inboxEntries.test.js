@@ -71,3 +71,17 @@ test("adds a direct conversation that only the outbox holds, once", () => {
 
   expect(conversations.map(({ id }) => id)).toEqual(["ana_eve", "ana_ben"]);
 });
+
+test("gives a pending conversation the recipient's name and avatar", () => {
+  const recipientProfile = { displayName: "Eve", avatarUrl: "eve.jpg" };
+  const payload = { conversationId: "ana_eve", body: "Hi", recipientProfile };
+
+  const [conversation] = addPendingConversations([], {
+    userId: "ana",
+    messageItems: [{ payload }],
+  });
+
+  expect(conversation.memberProfiles).toEqual({
+    eve: { displayName: "Eve", avatarUrl: "eve.jpg" },
+  });
+});
