@@ -3,7 +3,8 @@ import { LOOPBACK_HOST } from "./addresses.js";
 async function sendHubCommand(ports, command) {
   const response = await fetch(
     `http://${LOOPBACK_HOST}:${ports.hub}/functions/${command}`,
-    { method: "PUT" },
+    // The hub can close an idle connection while a bulk write blocks the event loop.
+    { method: "PUT", headers: { Connection: "close" } },
   );
   if (!response.ok) {
     throw new Error(

@@ -1,4 +1,4 @@
-import "./grpcBackoff";
+import "./grpcReconnection";
 import { deleteApp } from "firebase-admin/app";
 import { LOOPBACK_HOST, PROJECT_ID } from "../../../dev/backend/addresses";
 import { connectAdminApp } from "../../../dev/backend/adminConnection";

@@ -12,12 +12,32 @@ const grpcPath = require.resolve("@grpc/grpc-js", {
 jest.doMock(grpcPath, () => {
   const grpc = jest.requireActual(grpcPath);
 
+  // The emulator occasionally sends a corrupt length prefix, which gRPC reports as RESOURCE_EXHAUSTED.
+  // Firestore waits a minute after that code, and reconnects at once after UNAVAILABLE.
+  function onReceiveStatus(status, forwardStatus) {
+    const isCorrupt = status.details?.includes("message larger than max");
+    forwardStatus(
+      isCorrupt ? { ...status, code: grpc.status.UNAVAILABLE } : status,
+    );
+  }
+
+  function interceptCall(options, createCall) {
+    return new grpc.InterceptingCall(createCall(options), {
+      start: (metadata, _listener, startCall) =>
+        startCall(metadata, { onReceiveStatus }),
+    });
+  }
+
   function loadPackageDefinition(definition) {
     const packages = grpc.loadPackageDefinition(definition);
     const { v1 } = packages.google.firestore;
     v1.Firestore = class extends v1.Firestore {
       constructor(address, credentials, options) {
-        super(address, credentials, { ...options, ...CHANNEL_OPTIONS });
+        super(address, credentials, {
+          ...options,
+          ...CHANNEL_OPTIONS,
+          interceptors: [interceptCall],
+        });
       }
     };
     return packages;
