@@ -119,6 +119,7 @@ module.exports = defineConfig([
               regex: "^@?firebase",
               message: "Only lib/api and lib/adapters import Firebase.",
             },
+            { regex: "^react-hook-form$", message: "Use lib/formHooks.js." },
           ],
         },
       ],

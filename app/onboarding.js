@@ -1,12 +1,12 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
 import * as v from "valibot";
 import GuestDetailsStep from "../components/onboarding/GuestDetailsStep";
 import WelcomeStep from "../components/onboarding/WelcomeStep";
 import { displayNameSchema } from "../functions/domain/profile";
 import { hasBothDates, staySchema } from "../functions/domain/stay";
 import { useLocalSetting } from "../lib/contexts/LocalSettingsContext";
+import { useForm } from "../lib/formHooks";
 import { useStay } from "../lib/hooks/useStay";
 
 const blankTextSchema = v.pipe(v.string(), v.trim());

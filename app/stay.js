@@ -1,5 +1,4 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
-import { useForm, useFormState, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import * as v from "valibot";
 import AppText from "../components/AppText";
@@ -11,6 +10,7 @@ import StayDateFields from "../components/stay/StayDateFields";
 import StaySummary from "../components/stay/StaySummary";
 import StickyBar from "../components/StickyBar";
 import { hasBothDates, staySchema } from "../functions/domain/stay";
+import { useForm, useFormState, useWatch } from "../lib/formHooks";
 import { useFormExit } from "../lib/hooks/useFormExit";
 import { useStay } from "../lib/hooks/useStay";
 

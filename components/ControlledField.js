@@ -1,4 +1,4 @@
-import { useController } from "react-hook-form";
+import { useController } from "../lib/formHooks";
 
 /** Binds a field `component` (TextField, ChoiceField, DateField, …) to the react-hook-form field `name`. */
 export default function ControlledField({

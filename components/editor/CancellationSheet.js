@@ -1,6 +1,6 @@
-import { useFormState } from "react-hook-form";
 import { MAX_LENGTH } from "../../functions/domain/contentSchemas";
 import { createCancellationFormSchema } from "../../lib/editor/formSchemas";
+import { useFormState } from "../../lib/formHooks";
 import { useEditorForm } from "../../lib/hooks/useEditorForm";
 import { useEventEditing } from "../../lib/hooks/useEventEditing";
 import { formatResortDateTime } from "../../lib/timeLabels";

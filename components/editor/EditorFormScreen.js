@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useFormState } from "react-hook-form";
 import { ImageUploadContext } from "../../lib/contexts/ImageUploadContext";
 import { useToastMessage } from "../../lib/contexts/OverlayContext";
+import { useFormState } from "../../lib/formHooks";
 import { useBackNavigation } from "../../lib/hooks/useBackNavigation";
 import { useContentImageUpload } from "../../lib/hooks/useContentImageUpload";
 import { useFormExit } from "../../lib/hooks/useFormExit";

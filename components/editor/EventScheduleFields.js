@@ -1,5 +1,5 @@
-import { useFormState, useWatch } from "react-hook-form";
 import { getEndDate } from "../../functions/domain/eventSeries";
+import { useFormState, useWatch } from "../../lib/formHooks";
 import ControlledField from "../ControlledField";
 import DateField from "../DateField";
 import TimeField from "../TimeField";

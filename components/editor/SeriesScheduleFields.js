@@ -1,9 +1,9 @@
-import { useWatch } from "react-hook-form";
 import * as v from "valibot";
 import {
   listSeriesDates,
   seriesDatesSchema,
 } from "../../functions/domain/eventSeries";
+import { useWatch } from "../../lib/formHooks";
 import ChoiceField from "../ChoiceField";
 import ControlledField from "../ControlledField";
 import DateField from "../DateField";

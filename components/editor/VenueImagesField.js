@@ -1,7 +1,7 @@
-import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { MAX_VENUE_IMAGE_COUNT } from "../../functions/domain/contentSchemas";
 import { RADII, SPACING } from "../../lib/designTokens";
+import { useController } from "../../lib/formHooks";
 import FieldFrame from "../FieldFrame";
 import PillButton from "../PillButton";
 import RoundIconButton from "../RoundIconButton";

@@ -1,11 +1,11 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
 import * as v from "valibot";
 import { captionSchema } from "../../functions/domain/photoCaption";
 import { MAX_CAPTION_LENGTH } from "../../functions/domain/photoLimits";
 import { useConfirmDialog } from "../../lib/contexts/OverlayContext";
+import { useForm } from "../../lib/formHooks";
 import { useImagePicker } from "../../lib/hooks/useImagePicker";
 import { useUploadQueue } from "../../lib/hooks/useUploadQueue";
 import BottomSheet from "../BottomSheet";

@@ -1,11 +1,11 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
-import { useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import * as v from "valibot";
 import { termsTextSchema } from "../../functions/domain/blockedTerms";
 import { addBlockedTerms } from "../../lib/api/moderation";
 import { useServices } from "../../lib/contexts/ServicesContext";
 import { SPACING } from "../../lib/designTokens";
+import { useForm } from "../../lib/formHooks";
 import { useServerAction } from "../../lib/hooks/useServerAction";
 import ControlledField from "../ControlledField";
 import PillButton from "../PillButton";

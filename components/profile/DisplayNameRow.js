@@ -1,8 +1,8 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useState } from "react";
-import { useForm } from "react-hook-form";
 import * as v from "valibot";
 import { displayNameSchema } from "../../functions/domain/profile";
+import { useForm } from "../../lib/formHooks";
 import { useProfileUpdate } from "../../lib/hooks/useProfileUpdate";
 import BottomSheet from "../BottomSheet";
 import MenuRow from "../MenuRow";

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
-import { useFormState } from "react-hook-form";
 import { linkCredentialsSchema } from "../../functions/domain/signIn";
+import { useFormState } from "../../lib/formHooks";
 import { useSignInForm } from "../../lib/hooks/useSignInForm";
 import AppText from "../AppText";
 import NoticeBanner from "../NoticeBanner";

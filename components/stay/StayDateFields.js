@@ -1,7 +1,7 @@
-import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { addCalendarDays } from "../../functions/domain/calendarDate";
 import { SPACING } from "../../lib/designTokens";
+import { useWatch } from "../../lib/formHooks";
 import ControlledField from "../ControlledField";
 import DateField from "../DateField";
 

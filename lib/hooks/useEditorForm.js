@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
-import { useForm } from "react-hook-form";
 import { useServices } from "../contexts/ServicesContext";
+import { useForm } from "../formHooks";
 
 const RESET_OPTIONS = { keepDirtyValues: true };
 

@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
-import { useForm, useFormState } from "react-hook-form";
+import { useForm, useFormState } from "../formHooks";
 import { getSignInRefusalMessage } from "../signInErrors";
 
 /** The form of one sign-in step. A refusal of `onSubmit` is shown under `errorFieldName`; a fault sets `isUnavailable`. */

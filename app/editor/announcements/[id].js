@@ -1,4 +1,3 @@
-import { useFormState } from "react-hook-form";
 import ControlledField from "../../../components/ControlledField";
 import DateField from "../../../components/DateField";
 import ContentFormLoader from "../../../components/editor/ContentFormLoader";
@@ -14,6 +13,7 @@ import {
   getResortEpochMs,
 } from "../../../functions/domain/resortTime";
 import { createAnnouncementFormSchema } from "../../../lib/editor/formSchemas";
+import { useFormState } from "../../../lib/formHooks";
 import { RESORT_TIME_LABEL } from "../../../lib/guide/eventLabels";
 import { useContentActions } from "../../../lib/hooks/useContentActions";
 import { useCurrentTime } from "../../../lib/hooks/useCurrentTime";
