@@ -21,10 +21,15 @@ export function getErrorReason(error) {
   return error?.details?.reason;
 }
 
-/** True for a crash, and also for an unreachable callable, which the SDK reports in the same way. */
+/** The SDK gives such a call the code "internal" too, and ends its message with the HTTP status 0. */
+function isMissingResponseError(error) {
+  return error?.code === "functions/internal" && error.message?.endsWith("[0]");
+}
+
 export function isInternalError(error) {
   return (
     getErrorReason(error) === undefined &&
+    !isMissingResponseError(error) &&
     ["internal", "unknown"].includes(getErrorCode(error))
   );
 }

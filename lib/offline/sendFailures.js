@@ -16,7 +16,7 @@ export function getFieldsAfterFailure(item, error, { isConnected }) {
     return { status: "queued", reason };
   }
   if (isInternalError(error)) {
-    // An unreachable function and a crashed one give the same error. Only a live connection tells them apart.
+    // A truncated response gives the same error as a crash, so it counts only while Firestore is connected.
     const internalErrorCount = isConnected
       ? item.internalErrorCount + 1
       : item.internalErrorCount;
