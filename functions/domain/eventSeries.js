@@ -13,6 +13,7 @@ import {
 } from "./fieldSchemas.js";
 import {
   formatResortTime,
+  getNightDate,
   getResortDate,
   getResortEpochMs,
 } from "./resortTime.js";
@@ -68,12 +69,29 @@ export function expandWeeklySeries({
   );
 }
 
-/** Returns how `nextInterval` differs from `interval`: a number of days, and the times that changed. */
+function getEventTimes(interval) {
+  const { startTime, endTime, extraDayCount } = getEventSchedule(interval);
+  return { startTime, endTime, extraDayCount };
+}
+
+/** Returns the interval with `times` that is listed under `nightDate`. */
+function getIntervalInNight(nightDate, times) {
+  const interval = getEventInterval({ ...times, date: nightDate });
+  return getNightDate(interval.startsAt) === nightDate
+    ? interval
+    : getEventInterval({ ...times, date: addCalendarDays(nightDate, 1) });
+}
+
+/** Returns how `nextInterval` differs from `interval`: a number of nights, and which of its `nextTimes` changed. */
 export function getScheduleChange(interval, nextInterval) {
-  const { date, ...times } = getEventSchedule(interval);
-  const { date: nextDate, ...nextTimes } = getEventSchedule(nextInterval);
+  const times = getEventTimes(interval);
+  const nextTimes = getEventTimes(nextInterval);
   return {
-    dayOffset: countDaysBetween(date, nextDate),
+    nightOffset: countDaysBetween(
+      getNightDate(interval.startsAt),
+      getNightDate(nextInterval.startsAt),
+    ),
+    nextTimes,
     changedTimes: Object.fromEntries(
       Object.entries(nextTimes).filter(
         ([name, value]) => value !== times[name],
@@ -83,16 +101,25 @@ export function getScheduleChange(interval, nextInterval) {
 }
 
 /** Returns the interval of `event` after a change that getScheduleChange found in another event. */
-export function rescheduleEvent(event, { dayOffset, changedTimes }) {
-  if (dayOffset === 0 && Object.keys(changedTimes).length === 0) {
+export function rescheduleEvent(
+  event,
+  { nightOffset, nextTimes, changedTimes },
+) {
+  const hasChangedTimes = Object.keys(changedTimes).length > 0;
+  if (nightOffset === 0 && !hasChangedTimes) {
     return { startsAt: event.startsAt, endsAt: event.endsAt };
   }
-  const schedule = getEventSchedule(event);
-  return getEventInterval({
-    ...schedule,
-    ...changedTimes,
-    date: addCalendarDays(schedule.date, dayOffset),
-  });
+  const nightDate = addCalendarDays(getNightDate(event.startsAt), nightOffset);
+  const ownTimes = getEventTimes(event);
+  const ownInterval = getIntervalInNight(nightDate, ownTimes);
+  const seriesInterval = getIntervalInNight(nightDate, nextTimes);
+  const isDisjoint =
+    ownInterval.endsAt <= seriesInterval.startsAt ||
+    seriesInterval.endsAt <= ownInterval.startsAt;
+  // Times of disjoint intervals cannot be merged: a start of 22:00 would make 18:00-21:00 last 23 hours.
+  return hasChangedTimes && isDisjoint
+    ? seriesInterval
+    : getIntervalInNight(nightDate, { ...ownTimes, ...changedTimes });
 }
 
 export const eventDateSchema = v.pipe(

@@ -204,6 +204,54 @@ describe("rescheduleEvent", () => {
     );
   });
 
+  test("keeps an event that starts after midnight in its night", () => {
+    const change = getScheduleChange(
+      editedInterval,
+      createInterval("2027-10-22T22:00+03:00", "2027-10-23T04:00+03:00"),
+    );
+
+    const interval = rescheduleEvent(
+      createInterval("2027-11-06T00:30+02:00", "2027-11-06T06:00+02:00"),
+      change,
+    );
+
+    expect(interval).toEqual(
+      createInterval("2027-11-05T22:00+02:00", "2027-11-06T06:00+02:00"),
+    );
+  });
+
+  test("applies both times to an event that ends before the new start time", () => {
+    const change = getScheduleChange(
+      editedInterval,
+      createInterval("2027-10-22T22:00+03:00", "2027-10-23T04:00+03:00"),
+    );
+
+    const interval = rescheduleEvent(
+      createInterval("2027-11-05T18:00+02:00", "2027-11-05T21:00+02:00"),
+      change,
+    );
+
+    expect(interval).toEqual(
+      createInterval("2027-11-05T22:00+02:00", "2027-11-06T04:00+02:00"),
+    );
+  });
+
+  test("keeps an event's own times when only the date changes", () => {
+    const change = getScheduleChange(
+      editedInterval,
+      createInterval("2027-10-23T23:00+03:00", "2027-10-24T04:00+03:00"),
+    );
+
+    const interval = rescheduleEvent(
+      createInterval("2027-11-05T18:00+02:00", "2027-11-05T21:00+02:00"),
+      change,
+    );
+
+    expect(interval).toEqual(
+      createInterval("2027-11-06T18:00+02:00", "2027-11-06T21:00+02:00"),
+    );
+  });
+
   test("keeps the exact instants when the schedule has not changed", () => {
     const repeatedHourInterval = createInterval(
       "2027-10-30T23:00+03:00",
