@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useClientState } from "../lib/contexts/ClientStateContext";
 import { useThemedStyles } from "../lib/hooks/useThemedStyles";
 import AppIcon from "./AppIcon";
 
@@ -21,6 +22,15 @@ export default function RemoteImage({
   // The failed URI is stored, not a flag, because lists recycle this component with another `uri`.
   const [failedUri, setFailedUri] = useState(null);
   const hasImage = Boolean(uri) && uri !== failedUri;
+  const { connectionStore } = useClientState();
+
+  // expo-image never repeats a failed download, and a tab stays mounted for as long as the app runs.
+  useEffect(() => {
+    if (failedUri === null) return undefined;
+    return connectionStore.subscribe(() => {
+      if (connectionStore.getState().isConnected) setFailedUri(null);
+    });
+  }, [connectionStore, failedUri]);
 
   return (
     <View style={[styles.frame, style]}>

@@ -13,6 +13,7 @@ import {
 import { pressDialogButton, waitForPathname } from "../support/editorScreens";
 import {
   listImageKeys,
+  listImages,
   submitPhotoFromOtherPhone,
   waitForPhotoLabels,
 } from "../support/photoScreens";
@@ -119,6 +120,24 @@ describe("the gallery", () => {
 
     expect(await screen.findByText(/Offline – last updated/)).toBeOnTheScreen();
     await waitForPhotoLabels(["Photo: 1"]);
+  });
+
+  test("loads a failed thumbnail again on reconnecting", async () => {
+    const [photo] = await createNumberedPhotos(1);
+    const app = await renderApp({ location: "/gallery" });
+    await waitForPhotoLabels(["Photo: 1"]);
+    await app.disconnect();
+    await screen.findByText(/Offline – last updated/);
+    for (const image of listImages()) {
+      await fireEvent(image, "error", { nativeEvent: {} });
+    }
+    expect(listImageKeys()).toEqual([]);
+
+    await app.reconnect();
+
+    await waitUntil(() =>
+      expect(listImageKeys()).toContain(photo.thumbnailKey),
+    );
   });
 
   test("loads another page at the end of the grid, which the viewer shares", async () => {

@@ -44,13 +44,17 @@ export function listPhotoLabels() {
     .map((button) => button.props.accessibilityLabel);
 }
 
+export function listImages() {
+  return screen.container.queryAll((element) =>
+    element.type.includes("ExpoImage"),
+  );
+}
+
 /** Returns the object key of every mounted image. */
 export function listImageKeys() {
-  return screen.container
-    .queryAll((element) => element.type.includes("ExpoImage"))
-    .map(({ props }) =>
-      props.source[0].uri.replace(`${process.env.MEDIA_BASE_URL}/`, ""),
-    );
+  return listImages().map(({ props }) =>
+    props.source[0].uri.replace(`${process.env.MEDIA_BASE_URL}/`, ""),
+  );
 }
 
 /** Ignores the order, because FlashList mounts recycled cells in any order. */
