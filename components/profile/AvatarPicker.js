@@ -19,7 +19,7 @@ import PressableControl from "../PressableControl";
 import StatusPill from "../StatusPill";
 import UserAvatar from "../UserAvatar";
 
-const AVATAR_ITEM_TYPES = ["saveAvatar", "deleteAvatar"];
+const AVATAR_TARGET_KEY = "avatar";
 const SOURCE_OPTIONS = [
   { value: "camera", label: "Take a photo", icon: "camera" },
   { value: "library", label: "Choose from library", icon: "images" },
@@ -52,12 +52,11 @@ export default function AvatarPicker() {
   const selectOption = useOptionSheet();
   const showToast = useToastMessage();
   const outbox = useOutbox("uploads");
-  const changes = useOutboxItems("uploads").filter((item) =>
-    AVATAR_ITEM_TYPES.includes(item.type),
+  const latestChange = useOutboxItems("uploads").find(
+    (item) => item.targetKey === AVATAR_TARGET_KEY,
   );
-  const failedChanges = changes.filter((item) => item.status === "failed");
-  const failedChange = failedChanges.at(-1);
-  const avatarUrl = getAvatarUrl(profile, changes.at(-1), fileStore);
+  const hasFailed = latestChange?.status === "failed";
+  const avatarUrl = getAvatarUrl(profile, latestChange, fileStore);
 
   function showFailure(message) {
     showToast({ kind: "error", title: "Photo not changed", message });
@@ -65,13 +64,13 @@ export default function AvatarPicker() {
 
   const enqueueUpload = useUploadQueue({ onError: showFailure });
 
-  function discardFailedChanges() {
-    failedChanges.forEach(({ id }) => outbox.discard(id));
-  }
-
   function enqueueAvatar({ uri }) {
-    discardFailedChanges();
-    enqueueUpload(uri, { id: randomUUID(), type: "saveAvatar", payload: {} });
+    enqueueUpload(uri, {
+      id: randomUUID(),
+      targetKey: AVATAR_TARGET_KEY,
+      type: "saveAvatar",
+      payload: {},
+    });
   }
 
   const { pickImage, isPicking } = useImagePicker({
@@ -85,15 +84,18 @@ export default function AvatarPicker() {
       title: "Profile photo",
       options: [
         ...SOURCE_OPTIONS,
-        failedChange && DISCARD_OPTION,
+        hasFailed && DISCARD_OPTION,
         avatarUrl && DELETE_OPTION,
       ].filter(Boolean),
     });
     if (choice === "discard") {
-      discardFailedChanges();
+      outbox.discard(latestChange.id);
     } else if (choice === "delete") {
-      discardFailedChanges();
-      outbox.enqueue({ type: "deleteAvatar", payload: {} });
+      outbox.enqueue({
+        targetKey: AVATAR_TARGET_KEY,
+        type: "deleteAvatar",
+        payload: {},
+      });
     } else if (choice && isSuspended) {
       showFailure(getReasonMessage("suspended"));
     } else if (choice) {
@@ -118,7 +120,7 @@ export default function AvatarPicker() {
           <AppIcon name="camera" size={14} color="onFill" />
         </View>
       </PressableControl>
-      {changes.at(-1)?.status === "queued" && (
+      {latestChange?.status === "queued" && (
         <StatusPill
           icon="time"
           label="Saving photo"
@@ -126,13 +128,13 @@ export default function AvatarPicker() {
           style={styles.pill}
         />
       )}
-      {failedChange && (
+      {hasFailed && (
         <NoticeBanner
           tone="error"
           title="Photo not changed"
-          message={getReasonMessage(failedChange.reason)}
+          message={getReasonMessage(latestChange.reason)}
           actionLabel="Try again"
-          onActionPress={() => outbox.retry(failedChange.id)}
+          onActionPress={() => outbox.retry(latestChange.id)}
           style={styles.notice}
         />
       )}

@@ -1,5 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { readDocument, updateDocument } from "../support/database";
+import {
+  listDocumentUris,
+  sendUploadRequest,
+} from "../support/mocks/expo-file-system";
 import { setPickedImage } from "../support/mocks/expo-image-picker";
 import { renderApp } from "../support/renderApp";
 import { createTestUser } from "../support/testData";
@@ -40,6 +44,24 @@ describe("the avatar picker", () => {
     await app.reconnect();
 
     await waitForAvatarUrl(expect.stringContaining("/avatars/"));
+  });
+
+  test("transfers only the last of the photos picked offline", async () => {
+    const app = await renderApp({
+      user,
+      location: "/profile",
+      isOffline: true,
+    });
+    await pickAvatar(await createJpeg());
+    await screen.findByText("Saving photo");
+    const [firstUri] = listDocumentUris();
+    await pickAvatar(await createJpeg());
+    await waitUntil(() => expect(listDocumentUris()).not.toContain(firstUri));
+
+    await app.reconnect();
+
+    await waitForAvatarUrl(expect.stringContaining("/avatars/"));
+    expect(sendUploadRequest).toHaveBeenCalledTimes(1);
   });
 
   test("refuses a PNG", async () => {
