@@ -4,7 +4,8 @@ import { createUploadUrl, deleteUpload } from "../api/uploads";
 import { createConnectionError } from "../api/errors";
 import { assertByteCount } from "../photos/uploadSize";
 
-// Android's uploader has no timeout. This one restarts on every progress event, so a slow link still finishes.
+// iOS uploads in a background session, which waits for a lost connection instead of failing. This timeout restarts on
+// every progress event, so a slow link still finishes.
 const DEFAULT_IDLE_TIMEOUT_MS = 60_000;
 
 /** The `mediaStore` service for an S3-compatible store. The server signs a URL for each upload. */

@@ -1,11 +1,20 @@
 // Items of the uploads outbox. An item's id is its clientId, and its type is the name of the callable that ends it.
 import { buildUploadKey } from "../../functions/domain/mediaKeys";
 import { deleteAvatar, saveAvatar, submitPhoto } from "../api/uploads";
-import { createRefusalError } from "../api/errors";
+import { createRefusalError, getErrorReason } from "../api/errors";
 import { deletePhoto } from "../api/photos";
+
+// A retry of one of these items repeats only the callable, because the transfer is the slow part on a weak link.
+const transferredItemIds = new Set();
 
 export function getQueuedFileName(clientId) {
   return `${clientId}.jpg`;
+}
+
+function submitUpload(firebase, { id, type, payload }) {
+  return type === "saveAvatar"
+    ? saveAvatar(firebase, { clientId: id })
+    : submitPhoto(firebase, { clientId: id, caption: payload.caption });
 }
 
 export async function sendQueuedUpload(
@@ -19,6 +28,15 @@ export async function sendQueuedUpload(
   }
   if (item.type === "deleteAvatar") {
     return deleteAvatar(firebase);
+  }
+
+  if (transferredItemIds.has(item.id)) {
+    try {
+      return await submitUpload(firebase, item);
+    } catch (error) {
+      // The server deletes an upload after a refusal, or after 24 hours.
+      if (getErrorReason(error) !== "upload-missing") throw error;
+    }
   }
 
   const fileName = getQueuedFileName(item.id);
@@ -38,14 +56,11 @@ export async function sendQueuedUpload(
   if (signal.aborted) {
     return mediaStore.remove(key);
   }
-  return item.type === "saveAvatar"
-    ? saveAvatar(firebase, { clientId: item.id })
-    : submitPhoto(firebase, {
-        clientId: item.id,
-        caption: item.payload.caption,
-      });
+  transferredItemIds.add(item.id);
+  return submitUpload(firebase, item);
 }
 
 export async function releaseQueuedUpload({ fileStore }, item) {
+  transferredItemIds.delete(item.id);
   fileStore.deleteFile(getQueuedFileName(item.id));
 }

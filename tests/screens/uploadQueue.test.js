@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { BLOCKED_TERMS_PATH } from "../../functions/domain/blockedTerms";
 import { DAY_MS } from "../../functions/domain/durations";
 import { getResortDate } from "../../functions/domain/resortTime";
+import { createConnectionError } from "../../lib/api/errors";
 import { deletePhoto } from "../../lib/api/photos";
 import * as uploadApi from "../../lib/api/uploads";
 import { submitMessage } from "../support/chatScreen";
@@ -120,16 +121,27 @@ describe("a queued photo", () => {
 
   test("is stored once when the server's response is lost", async () => {
     const app = await renderGallery();
+    const submitSpy = jest.spyOn(uploadApi, "submitPhoto");
     const dropPromise = app.dropNextResponse("submitPhoto");
 
     await uploadLibraryPhoto();
     await dropPromise;
-    await waitUntil(() => sendUploadRequest.mock.results[1].value);
+    await waitUntil(() => submitSpy.mock.results[1].value);
 
-    await waitUntil(async () =>
-      expect(await listUserKeys(user)).toHaveLength(2),
-    );
+    expect(await listUserKeys(user)).toHaveLength(2);
     await waitForPhotoLabels(["Photo, Awaiting approval"]);
+  });
+
+  test("is transferred once when the connection fails after the transfer", async () => {
+    await renderGallery();
+    jest
+      .spyOn(uploadApi, "submitPhoto")
+      .mockRejectedValueOnce(createConnectionError("Connection reset"));
+
+    await uploadLibraryPhoto();
+
+    await waitForStoredPhoto();
+    expect(sendUploadRequest).toHaveBeenCalledTimes(1);
   });
 
   test("can be deleted before it is sent", async () => {
