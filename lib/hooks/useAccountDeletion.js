@@ -24,7 +24,6 @@ export function useAccountDeletion() {
 
   const handleSessionEnd = useEffectEvent(() => {
     if (requestedUserId) {
-      saveDeletingUserId(requestedUserId);
       showToast({ kind: "success", title: "Your account has been deleted" });
     }
     router.dismissTo("/");
@@ -45,8 +44,7 @@ export function useAccountDeletion() {
       await deleteUserAccount(firebase, options);
       await endSession().catch(reportError);
     } catch (error) {
-      // A later sign-out must not clear the phone.
-      saveDeletingUserId(null);
+      // `deletingUserId` stays set, because the server may have received the request. useSignOut resets it.
       setErrorMessage(getErrorMessage(error));
     }
   }

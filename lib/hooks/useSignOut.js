@@ -1,3 +1,4 @@
+import { useLocalSetting } from "../contexts/LocalSettingsContext";
 import { useConfirmDialog } from "../contexts/OverlayContext";
 import { useSessionActions } from "../contexts/SessionContext";
 import { formatCount } from "../countLabels";
@@ -14,6 +15,7 @@ function formatUnsentCount(items, noun) {
 export function useSignOut() {
   const requestConfirmation = useConfirmDialog();
   const { endSession } = useSessionActions();
+  const [, saveDeletingUserId] = useLocalSetting("deletingUserId");
   const unsentLabels = [
     formatUnsentCount(useOutboxItems("messages"), "message"),
     formatUnsentCount(useOutboxItems("uploads"), "photo"),
@@ -32,6 +34,8 @@ export function useSignOut() {
       isDestructive: true,
     });
     if (isConfirmed) {
+      // After a failed deletion request, DeletedAccountCleanup would treat this sign-out as the deletion.
+      saveDeletingUserId(null);
       await endSession().catch(reportError);
     }
   };

@@ -1,9 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 import { deleteAuthUser } from "../../functions/auth/authUsers";
+import { startAccountDeletion } from "../../functions/users/accountDeletions";
 import * as accountApi from "../../lib/api/account";
 import { buildOutboxKey, SETTINGS_KEY } from "../../lib/offline/storageKeys";
 import { readStoredValue } from "../../lib/offline/storedValues";
+import { signOutOnScreen } from "../support/accountActions";
 import { pressDialogButton } from "../support/editorScreens";
 import {
   listCacheUris,
@@ -73,11 +75,28 @@ test("clears the phone at the next launch if the app was closed during the reque
   expect(listDocumentUris()).toEqual([]);
 });
 
-test("schedules no cleanup when the request fails", async () => {
-  await app.disconnect();
+describe("after a request that got no response", () => {
+  beforeEach(async () => {
+    await app.disconnect();
+    await requestDeletion();
+    await screen.findByText("Couldn't delete your account");
+    await app.restart();
+  });
 
-  await requestDeletion();
+  test("clears the phone if the server did delete the account", async () => {
+    await startAccountDeletion(user.id, { shouldDeleteMessages: false });
 
-  await screen.findByText("Couldn't delete your account");
-  await waitForSettings({ guestDisplayName: "Zenobia", deletingUserId: null });
+    await app.reconnect();
+
+    await waitForSettings({ guestDisplayName: "", deletingUserId: null });
+  });
+
+  test("keeps the phone's settings on a sign-out", async () => {
+    await signOutOnScreen(app);
+
+    await waitForSettings({
+      guestDisplayName: "Zenobia",
+      deletingUserId: null,
+    });
+  });
 });
