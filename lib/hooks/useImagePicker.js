@@ -17,6 +17,17 @@ import { reportError } from "../reportError";
 // At quality 1 the picker copies the original file, so its real format can be checked.
 const PICKER_OPTIONS = { mediaTypes: ["images"], quality: 1 };
 
+const CAMERA_DENIED_TEXTS = {
+  title: "Camera access is off",
+  message:
+    "Glendi needs the camera to take a photo. Allow it in Settings, or choose one from your library instead.",
+};
+const STORAGE_DENIED_TEXTS = {
+  title: "Storage access is off",
+  message:
+    "On this phone, the camera needs storage access too. Allow it in Settings, or choose a photo from your library instead.",
+};
+
 /**
  * Returns `pickImage("camera" | "library")`, which resolves with a prepared `{ uri, width, height }`, or with null after
  * a cancellation or a call of `onError(message)`. The library picker needs no permission.
@@ -31,20 +42,26 @@ export function useImagePicker({ purpose, onRecover, onError }) {
     useLocalSetting("openPickerPurpose");
   const [isPicking, setIsPicking] = useState(false);
 
-  async function launchCamera() {
-    const { granted } = await requestCameraPermissionsAsync();
-    if (granted) return launchCameraAsync(PICKER_OPTIONS);
-
+  async function showPermissionDialog(texts) {
     const shouldOpenSettings = await requestConfirmation({
-      title: "Camera access is off",
-      message:
-        "Glendi needs the camera to take a photo. Allow it in Settings, or choose one from your library instead.",
+      ...texts,
       icon: "camera",
       confirmLabel: "Open Settings",
       cancelLabel: "Not now",
     });
     if (shouldOpenSettings) await openSettings();
     return null;
+  }
+
+  async function launchCamera() {
+    const { granted } = await requestCameraPermissionsAsync();
+    if (!granted) return showPermissionDialog(CAMERA_DENIED_TEXTS);
+
+    return launchCameraAsync(PICKER_OPTIONS).catch((error) => {
+      // Before Android 10, launchCameraAsync also requests WRITE_EXTERNAL_STORAGE.
+      if (error.code !== "ERR_USER_REJECTED_PERMISSIONS") throw error;
+      return showPermissionDialog(STORAGE_DENIED_TEXTS);
+    });
   }
 
   async function prepareResult(resultPromise) {

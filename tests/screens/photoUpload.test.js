@@ -10,6 +10,7 @@ import {
 } from "../support/mocks/expo-file-system";
 import {
   denyCameraPermission,
+  denyStoragePermission,
   setPendingImage,
   setPickedImage,
 } from "../support/mocks/expo-image-picker";
@@ -85,6 +86,16 @@ describe("the upload sheet", () => {
     await pressButton("Open Settings");
 
     expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test("explains a denied storage permission, which the camera needs before Android 10", async () => {
+    await renderGallery();
+    denyStoragePermission();
+
+    await pressButton("Add a photo");
+    await pressButton("Take a photo");
+
+    expect(await screen.findByText("Storage access is off")).toBeOnTheScreen();
   });
 
   test.each([

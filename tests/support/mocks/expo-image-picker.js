@@ -7,6 +7,7 @@ let nextResult;
 let pendingResult;
 let cameraAnswer;
 let isCameraGranted;
+let isStorageDenied;
 
 /** The label is always JPEG, as it is for any file whose name ends in ".jpg". An unreadable file has no size. */
 async function createPickerResult(bytes) {
@@ -42,6 +43,11 @@ export async function requestCameraPermissionsAsync() {
 
 export async function launchCameraAsync() {
   if (!isCameraGranted) throw new Error("Missing camera permission");
+  if (isStorageDenied) {
+    throw Object.assign(new Error("User rejected permissions"), {
+      code: "ERR_USER_REJECTED_PERMISSIONS",
+    });
+  }
   return takeNextResult();
 }
 
@@ -69,11 +75,17 @@ export function denyCameraPermission() {
   cameraAnswer = "denied";
 }
 
+/** Before Android 10, launchCameraAsync itself requests WRITE_EXTERNAL_STORAGE. */
+export function denyStoragePermission() {
+  isStorageDenied = true;
+}
+
 export function resetMock() {
   nextResult = CANCELLED_RESULT;
   pendingResult = null;
   cameraAnswer = "granted";
   isCameraGranted = false;
+  isStorageDenied = false;
 }
 
 resetMock();
