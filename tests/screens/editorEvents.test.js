@@ -239,6 +239,16 @@ describe("a weekly series", () => {
     );
   });
 
+  test("asks for no scope when one of its events is saved unchanged", async () => {
+    await createFoamParty("2038-07-09", { seriesId: "fridays" });
+    await createFoamParty("2038-07-16", { seriesId: "fridays" });
+    await renderEditorApp("/editor/events");
+
+    await pressButtons("Foam party, Fri 9 Jul, 23:00", "Save");
+
+    expect(await screen.findByText("Saved")).toBeOnTheScreen();
+  });
+
   test("reaches clients that were offline while it was entered, edited and one night was deleted", async () => {
     const emptyClient = await startEventSyncClient();
     emptyClient.disconnect();

@@ -8,6 +8,7 @@ import {
   getEventScheduleValues,
 } from "../../../lib/editor/eventFormValues";
 import { createEventFormSchema } from "../../../lib/editor/formSchemas";
+import { useFormState } from "../../../lib/formHooks";
 import { RESORT_TIME_LABEL } from "../../../lib/guide/eventLabels";
 import { isEventCancelled } from "../../../lib/guide/eventStatus";
 import { useContentActions } from "../../../lib/hooks/useContentActions";
@@ -23,6 +24,14 @@ function EventForm({ id, document: event, isNew }) {
     // A duplicate keeps the times, but needs its own date.
     ...(isNew && { date: null, endDate: null }),
   });
+  const { isDirty } = useFormState({ control: form.control });
+
+  function saveEvent(fields) {
+    // A series edit copies only changed fields, so an unchanged form has no scope to ask for.
+    return isNew || !isDirty
+      ? saveDocument(id, fields)
+      : updateEvent(event, fields);
+  }
 
   return (
     <EditorFormScreen
@@ -30,9 +39,7 @@ function EventForm({ id, document: event, isNew }) {
       subtitle={RESORT_TIME_LABEL}
       isNew={isNew}
       form={form}
-      onSave={(fields) =>
-        isNew ? saveDocument(id, fields) : updateEvent(event, fields)
-      }
+      onSave={saveEvent}
       onDelete={() => deleteEvent(event)}
     >
       {!isNew && isEventCancelled(event) && (
