@@ -13,6 +13,8 @@ import {
 } from "../support/rulesCallers";
 
 const BLOCK = { blockerId: "owner", blockedId: "other", blockedName: "Ben" };
+const DELETED_USER_BLOCK = { ...BLOCK, blockerId: "deleted" };
+const OVERSIZED_ID = "b".repeat(65);
 
 setUpRulesTests();
 
@@ -56,11 +58,33 @@ test("only the blocker repeats a deletion", async () => {
   ).toEqual(["owner"]);
 });
 
+test("no client reads a deleted user's block", async () => {
+  await seedDocument("blocks/deleted_other", DELETED_USER_BLOCK);
+
+  expect(await getAllowedReaders("blocks/deleted_other")).toEqual([]);
+});
+
+test("no client deletes a deleted user's block", async () => {
+  await seedDocument("blocks/deleted_other", DELETED_USER_BLOCK);
+
+  expect(
+    await getAllowedCallers((firebase) =>
+      deleteBlock(firebase, DELETED_USER_BLOCK),
+    ),
+  ).toEqual([]);
+});
+
 test.each([
   ["an id that differs from its fields", "owner_editor", BLOCK],
   ["another user's id", "editor_other", BLOCK],
   ["the blocker as blockedId", "owner_owner", { ...BLOCK, blockedId: "owner" }],
   ["a malformed blockedId", "owner_a_b", { ...BLOCK, blockedId: "a_b" }],
+  ["an empty blockedId", "owner_", { ...BLOCK, blockedId: "" }],
+  [
+    "an oversized blockedId",
+    `owner_${OVERSIZED_ID}`,
+    { ...BLOCK, blockedId: OVERSIZED_ID },
+  ],
   ["an extra field", "owner_other", { ...BLOCK, note: "text" }],
   [
     "an oversized blockedName",
@@ -72,7 +96,7 @@ test.each([
     "owner_other",
     { ...BLOCK, blockedName: ["Ben"] },
   ],
-  ["a deleted blocker", "deleted_other", { ...BLOCK, blockerId: "deleted" }],
+  ["a deleted blocker", "deleted_other", DELETED_USER_BLOCK],
 ])("no client creates a block with %s", async (title, blockId, fields) => {
   expect(
     await getAllowedCallers(({ firestore }) =>

@@ -46,8 +46,10 @@ describe.each([
     { title: "Title" },
     ALL_CALLERS,
   ]),
+  ["events/first/notes/first", { title: "Title" }, []],
   ["attendance/event_owner", { userId: "owner", eventId: "event" }, ["owner"]],
   ["conversations/friend_owner", { memberIds: ["friend", "owner"] }, ["owner"]],
+  ["conversations/friend_owner2", { memberIds: ["friend", "owner2"] }, []],
   [
     "conversations/friend_owner/messages/first",
     { senderId: "owner" },
@@ -78,9 +80,9 @@ describe.each([
   ["conversations/deleted_friend/messages/first", { senderId: "deleted" }, []],
   ["photos/orphaned", { ownerId: "deleted", status: "rejected" }, []],
 ])("%s", (path, fields, expectedReaders) => {
-  beforeEach(() => seedDocument(path, fields));
-
   test(`is read by [${expectedReaders}]`, async () => {
+    await seedDocument(path, fields);
+
     expect(await getAllowedReaders(path)).toEqual(expectedReaders);
   });
 

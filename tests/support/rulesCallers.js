@@ -102,12 +102,14 @@ export function getAllowedReaders(path) {
   return getAllowedCallers(({ firestore }) => getDoc(doc(firestore, path)));
 }
 
-/** Returns the callers who may update or delete the document at `path`, or create a sibling with `fields`. */
+/** Returns the callers who may create the absent document at `path` with `fields`, or then update or delete it. */
 export async function getAllowedWriters(path, fields) {
+  const creators = await getAllowedCallers(({ firestore }) =>
+    setDoc(doc(firestore, path), fields),
+  );
+  await seedDocument(path, fields);
   return [
-    ...(await getAllowedCallers(({ firestore }) =>
-      setDoc(doc(firestore, `${path}2`), fields),
-    )),
+    ...creators,
     ...(await getAllowedCallers(({ firestore }) =>
       updateDoc(doc(firestore, path), fields),
     )),
