@@ -1,11 +1,11 @@
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { subscribeToMessages } from "../api/messages";
 import { buildPendingMessages, mergeMessages } from "../chat/messageRows";
 import { useServices } from "../contexts/ServicesContext";
 import { useSession } from "../contexts/SessionContext";
 import { buildAccountCacheKey } from "../offline/storageKeys";
 import { useBlocks } from "./useBlocks";
-import { useOutboxItems } from "./useOutbox";
+import { useOutbox, useOutboxItems } from "./useOutbox";
 import { usePagedSubscription } from "./usePagedSubscription";
 
 const MESSAGE_PAGE_SIZE = 30;
@@ -18,6 +18,7 @@ export function useMessageHistory(conversationId) {
   const { firebase } = useServices();
   const { userId, profile } = useSession();
   const { blockedUserIds } = useBlocks();
+  const outbox = useOutbox("messages");
   const outboxItems = useOutboxItems("messages");
   const { documents, ...listState } = usePagedSubscription(
     conversationId &&
@@ -33,6 +34,18 @@ export function useMessageHistory(conversationId) {
       buildPendingMessages(outboxItems, { conversationId, userId, profile }),
     [outboxItems, conversationId, userId, profile],
   );
+
+  // A delivered item would be listed as the newest message again once its document leaves the loaded page.
+  useEffect(() => {
+    for (const item of outboxItems) {
+      if (
+        item.status !== "queued" &&
+        documents?.some(({ id }) => id === item.id)
+      ) {
+        outbox.discard(item.id);
+      }
+    }
+  }, [outbox, outboxItems, documents]);
 
   return {
     ...listState,

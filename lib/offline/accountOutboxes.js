@@ -6,6 +6,9 @@ import { createOutbox } from "./outbox";
 import { releaseQueuedUpload, sendQueuedUpload } from "./queuedUploads";
 import { buildOutboxKey } from "./storageKeys";
 
+/** Shorter than the default, because a sent upload holds a file until it is removed. */
+const SENT_UPLOAD_RETENTION_MS = 5000;
+
 /** Three mutation types write Firestore directly. Every other type is the name of a callable. */
 function sendMutation(firebase, userId, { type, payload }) {
   switch (type) {
@@ -30,13 +33,13 @@ export function createAccountOutboxes({
 }) {
   const { firebase } = services;
 
-  function createAccountOutbox(outboxName, { sendItem, releaseItem }) {
+  function createAccountOutbox(outboxName, { sendItem, ...outboxOptions }) {
     return createOutbox({
       storage,
       storageKey: buildOutboxKey(userId, outboxName),
       createId,
       isConnected,
-      releaseItem,
+      ...outboxOptions,
       async sendItem(item, options) {
         await assertAuthUser(firebase, userId);
         await sendItem(item, options);
@@ -53,6 +56,7 @@ export function createAccountOutboxes({
       sendItem: (item, options) =>
         sendQueuedUpload(services, item, { ...options, userId }),
       releaseItem: (item) => releaseQueuedUpload(services, item),
+      sentRetentionMs: SENT_UPLOAD_RETENTION_MS,
     }),
     mutations: createAccountOutbox("mutations", {
       sendItem: (item) => sendMutation(firebase, userId, item),

@@ -4,8 +4,9 @@ import { getFieldsAfterFailure } from "./sendFailures";
 import { createStore } from "./store";
 import { readStoredValue, writeDurableValue } from "./storedValues";
 
-/** A sent item keeps showing its effect this long, until the listeners have delivered the result. */
-const SENT_RETENTION_MS = 5000;
+/** A send can succeed while the listeners' stream is stalled, which Firestore detects only after 45 s. */
+const DEFAULT_SENT_RETENTION_MS = 60_000;
+const CLEANUP_INTERVAL_MS = 5000;
 
 const QUEUED_FIELDS = {
   status: "queued",
@@ -19,6 +20,7 @@ const QUEUED_FIELDS = {
  * - `sendItem(item, { onProgress, signal })` must be safe to repeat.
  * - `releaseItem(item)` frees what an item holds outside the queue, when the item is removed.
  * - `isConnected()` returns whether Firestore has a live connection.
+ * - `sentRetentionMs` is how long a sent item keeps showing its effect, while the listeners deliver the result.
  */
 export function createOutbox({
   storage,
@@ -27,6 +29,7 @@ export function createOutbox({
   isConnected,
   sendItem,
   releaseItem,
+  sentRetentionMs = DEFAULT_SENT_RETENTION_MS,
 }) {
   const store = createStore([]);
   const unsavedIds = new Set();
@@ -77,6 +80,13 @@ export function createOutbox({
     );
   }
 
+  /** The absolute value also covers a clock that was ahead at `sentAt`. */
+  function isItemExpired({ status, sentAt }) {
+    return (
+      status === "sent" && Math.abs(Date.now() - sentAt) >= sentRetentionMs
+    );
+  }
+
   function scheduleCleanup() {
     if (
       cleanupTimer !== null ||
@@ -84,17 +94,13 @@ export function createOutbox({
     ) {
       return;
     }
-    const sentIds = store
-      .getState()
-      .filter((item) => item.status === "sent")
-      .map((item) => item.id);
     cleanupTimer = setTimeout(() => {
       cleanupTimer = null;
       if (isConnected()) {
-        removeItems((item) => sentIds.includes(item.id));
+        removeItems(isItemExpired);
       }
       scheduleCleanup();
-    }, SENT_RETENTION_MS);
+    }, CLEANUP_INTERVAL_MS);
   }
 
   /** Sends `item`, and returns its next `fields` with the `error`, if any. */
@@ -104,7 +110,7 @@ export function createOutbox({
         signal,
         onProgress: (progress) => updateItem(item.id, { progress }),
       });
-      return { fields: { status: "sent", reason: null } };
+      return { fields: { status: "sent", reason: null, sentAt: Date.now() } };
     } catch (error) {
       return {
         error,

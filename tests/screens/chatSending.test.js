@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BLOCKED_TERMS_PATH } from "../../functions/domain/blockedTerms";
 import {
   createTestBlock,
+  createTestMessages,
   createTestUserPair,
   readMessageBodies,
   sendDirectMessage,
@@ -150,6 +151,22 @@ describe("delivery", () => {
       "G",
       "H",
     ]);
+  });
+
+  test("does not list a sent message as the newest once it has left the loaded page", async () => {
+    await renderConversation(ana);
+    await submitMessage("Anyone sharing a taxi?");
+    await waitForDelivery();
+    const reply = await sendRoomMessage(ben, { body: "Yes" });
+    await screen.findByText("Yes");
+
+    await createTestMessages(ben, {
+      messageCount: 30,
+      firstCreatedAt: reply.createdAt + 1,
+    });
+
+    await screen.findByText("Message 30");
+    expect(getListedBodies().at(-1)).toBe("Message 30");
   });
 
   test("lists a reply after a question written on a phone whose clock is 10 minutes fast", async () => {

@@ -180,7 +180,7 @@ test("releases a sent item after the listeners have had time to deliver its resu
     "first",
   ]);
 
-  await jest.advanceTimersByTimeAsync(5000);
+  await jest.advanceTimersByTimeAsync(60_000);
 
   expect(releaseItem).toHaveBeenCalledWith(
     expect.objectContaining({ id: "first" }),
@@ -194,9 +194,31 @@ test("keeps a sent item while the listeners are disconnected", async () => {
   });
 
   await enqueueItems(outbox, ["first"]);
-  await jest.advanceTimersByTimeAsync(60_000);
+  await jest.advanceTimersByTimeAsync(120_000);
 
   expect(getStatuses(outbox)).toEqual(["sent"]);
+});
+
+test("keeps a sent item for the 45 seconds in which a stalled listener appears connected", async () => {
+  const outbox = await startOutbox({ sendItem: jest.fn() });
+
+  await enqueueItems(outbox, ["first"]);
+  await jest.advanceTimersByTimeAsync(45_000);
+
+  expect(getStatuses(outbox)).toEqual(["sent"]);
+});
+
+test("counts a sent item's retention from the send, not from the next launch", async () => {
+  const storage = createMemoryStorage();
+  const firstOutbox = await startOutbox({ storage, sendItem: jest.fn() });
+  await enqueueItems(firstOutbox, ["first"]);
+  firstOutbox.stopSending();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  const outbox = await startOutbox({ storage });
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(getStatuses(outbox)).toEqual([]);
 });
 
 test("discard aborts a send in progress", async () => {
