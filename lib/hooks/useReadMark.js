@@ -26,6 +26,7 @@ export function useReadMark({
       outbox.enqueue({
         id: `read_${conversationId}_${lastReadMessageAt}`,
         type: "markConversationRead",
+        targetKey: `readMarks/${conversationId}`,
         payload: { conversationId, lastReadMessageAt },
       });
     }

@@ -1,5 +1,8 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { deleteUserAccount } from "../../functions/users/deleteUserAccount";
+import { buildOutboxKey } from "../../lib/offline/storageKeys";
+import { readStoredValue } from "../../lib/offline/storedValues";
 import { callHandler } from "../support/callHandler";
 import {
   createTestBlock,
@@ -106,6 +109,24 @@ describe("the Chat tab", () => {
     expect(await readUnreadCount()).toBe(2);
     await app.moveToForeground();
     await waitUntil(async () => expect(await readUnreadCount()).toBe(0));
+  });
+
+  test("queues only the newest read mark of a conversation", async () => {
+    const app = await renderConversation(ana, conversationId);
+    app.connection.proxies.functions.disconnect();
+    await sendDirectMessage(ben, ana, { body: "First" });
+    await screen.findByText("First");
+
+    const { createdAt } = await sendDirectMessage(ben, ana, { body: "Second" });
+
+    await waitUntil(async () =>
+      expect(
+        await readStoredValue(
+          AsyncStorage,
+          buildOutboxKey(ana.id, "mutations"),
+        ),
+      ).toMatchObject([{ payload: { lastReadMessageAt: createdAt } }]),
+    );
   });
 
   test("shows the inbox and recent messages after a restart with no connection", async () => {
