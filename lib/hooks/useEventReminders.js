@@ -1,10 +1,8 @@
 import { useEffect, useEffectEvent } from "react";
 import { useServices } from "../contexts/ServicesContext";
 import { buildReminderRecords } from "../notifications/reminderRecords";
-import {
-  syncReminders,
-  syncRemindersOfEvents,
-} from "../notifications/reminderSync";
+import { syncReminders } from "../notifications/reminderSync";
+import { findPendingAttendance } from "../offline/pendingMutations";
 import { useAttendedEventIds, useIsAttendanceLoaded } from "./useAttendance";
 import { useForegroundEffect } from "./useForegroundEffect";
 import { useGuideCollection } from "./useGuideCollection";
@@ -22,25 +20,30 @@ export function useEventReminders({ hasPermission }) {
     eventsById: events.documentsById,
     venuesById: venues.documentsById,
   });
-  const pendingEventIds = useOutboxItems("mutations")
-    .filter((item) => item.type === "setAttendance")
-    .map((item) => item.payload.eventId);
-  // Before the first sync, or after the cache is lost, only the attendance in the outbox is known.
-  const hasAllRecords =
-    isAttendanceLoaded &&
-    (attendedEventIds.size === 0 || events.syncedAt !== null);
+  const mutationItems = useOutboxItems("mutations");
+  const areEventsLoaded = events.syncedAt !== null;
+
+  /** False if `eventId` may be absent from `records` only because the first sync is pending or the cache was lost. */
+  function isEventKnown(eventId) {
+    if (attendedEventIds.has(eventId)) {
+      return areEventsLoaded;
+    }
+    return (
+      isAttendanceLoaded ||
+      findPendingAttendance(mutationItems, eventId) !== undefined
+    );
+  }
 
   function syncRecords() {
-    if (hasAllRecords) {
-      syncReminders(reminderScheduler, records);
-    } else {
-      syncRemindersOfEvents(reminderScheduler, records, pendingEventIds);
-    }
+    syncReminders(reminderScheduler, { records, isEventKnown });
   }
 
   // Any user's attendance rebuilds `records`, so the effect depends on their content and not their identity.
   const recordsJson = JSON.stringify(records);
   const handleChange = useEffectEvent(syncRecords);
-  useEffect(() => handleChange(), [recordsJson, hasAllRecords, hasPermission]);
+  useEffect(
+    () => handleChange(),
+    [recordsJson, isAttendanceLoaded, areEventsLoaded, hasPermission],
+  );
   useForegroundEffect(syncRecords);
 }

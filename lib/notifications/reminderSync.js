@@ -51,23 +51,14 @@ function enqueueUpdate(reminderScheduler, update) {
   return lastUpdate;
 }
 
-/** Schedules the reminders of `records`, and cancels all others. */
-export function syncReminders(reminderScheduler, records) {
-  return enqueueUpdate(reminderScheduler, {
-    computeRecords: (storedRecords) =>
-      applyNewerRecords(records, storedRecords),
-    canCancel: () => true,
-  });
-}
-
-/** Schedules the reminders of `records`, which cover only `eventIds`, and keeps those of all other events. */
-export function syncRemindersOfEvents(reminderScheduler, records, eventIds) {
+/** Schedules the reminders of `records`, and cancels that of every other event for which `isEventKnown(eventId)` is true. */
+export function syncReminders(reminderScheduler, { records, isEventKnown }) {
   return enqueueUpdate(reminderScheduler, {
     computeRecords: (storedRecords) => [
-      ...storedRecords.filter(({ eventId }) => !eventIds.includes(eventId)),
+      ...storedRecords.filter(({ eventId }) => !isEventKnown(eventId)),
       ...applyNewerRecords(records, storedRecords),
     ],
-    canCancel: (eventId) => eventIds.includes(eventId),
+    canCancel: isEventKnown,
   });
 }
 

@@ -1,7 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import { subscribeToReminderUpdates } from "../../lib/notifications/reminderSync";
-import { buildAccountCacheKey } from "../../lib/offline/storageKeys";
+import {
+  buildAccountCacheKey,
+  buildPublicCacheKey,
+} from "../../lib/offline/storageKeys";
 import { signOutOnScreen } from "../support/accountActions";
 import { createTestAttendance } from "../support/chatData";
 import { updateDocument } from "../support/database";
@@ -123,6 +126,38 @@ test("adds a reminder and keeps the others while the stored attendance is unknow
     ORIGINAL_REMINDER,
     expect.objectContaining({ title: "Boat Party" }),
   ]);
+});
+
+test("cancels a reminder on withdrawing while the stored attendance is unknown", async () => {
+  const app = await renderAsAttendee();
+  await app.disconnect();
+  await app.restart({
+    location: `/events/${event.id}`,
+    onClosed: () =>
+      AsyncStorage.removeItem(buildAccountCacheKey(user.id, "attendance")),
+  });
+  await pressButton("I'm going");
+
+  await pressButton("You're going");
+
+  await waitForReminders([]);
+});
+
+test("keeps the reminder of a queued attendance when the cached events are lost", async () => {
+  const app = await renderApp({ user, location: `/events/${event.id}` });
+  await screen.findAllByText("Blue Bar");
+  await app.disconnect();
+  await pressButton("I'm going");
+  await waitForReminders([ORIGINAL_REMINDER]);
+
+  await app.restart({
+    location: "/chat",
+    onClosed: () =>
+      AsyncStorage.removeItem(buildPublicCacheKey("events/metadata")),
+  });
+
+  await screen.findByText(/^Offline/);
+  expect(listScheduledReminders()).toEqual([ORIGINAL_REMINDER]);
 });
 
 test("keeps one reminder, at 20:00, when the event moves to 21:00, and none once it is cancelled", async () => {
