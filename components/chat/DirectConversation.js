@@ -35,7 +35,7 @@ export default function DirectConversation({ conversationId, initialProfile }) {
     <DirectConversationHeader
       memberId={recipientId}
       memberProfile={recipientProfile}
-      fallbackTitle={fallbackTitle}
+      fallbackTitle={block?.blockedName ?? fallbackTitle}
       isBlocked={block !== undefined}
     />
   );

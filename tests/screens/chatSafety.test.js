@@ -146,6 +146,24 @@ describe("blocking", () => {
     expect(screen.queryByText("Room 12")).toBeNull();
   });
 
+  test("keeps the user's name in the header when the block discards the only message", async () => {
+    const app = await renderApp({
+      user: ana,
+      location: `/conversations/${conversationId}?displayName=Ben`,
+      isOffline: true,
+    });
+    await submitMessage("Room 12");
+    await app.restart({ location: "/chat" });
+    await pressButton("Ben");
+
+    await pressButton("Report or block");
+    await selectSheetOption("Block this person");
+    await selectSheetOption("Block");
+
+    await screen.findByText("You blocked Ben");
+    expect(await screen.findByRole("heading", { name: "Ben" })).toBeVisible();
+  });
+
   test("hides an open direct conversation until the user is unblocked", async () => {
     await sendDirectMessage(ben, ana, { body: "Unwelcome" });
     await renderConversation(ana, conversationId);
