@@ -1,3 +1,7 @@
+import {
+  addCalendarDays,
+  countDaysBetween,
+} from "../../functions/domain/calendarDate";
 import { getEndDate } from "../../functions/domain/eventSeries";
 import { useFormState, useWatch } from "../../lib/formHooks";
 import ControlledField from "../ControlledField";
@@ -19,10 +23,15 @@ export default function EventScheduleFields({ form: { control, setValue } }) {
     date && startTime && endTime
       ? getEndDate({ date, startTime, endTime })
       : date;
-  const dateRules = {
-    ...INTERVAL_RULES,
-    onChange: () => setValue("endDate", null),
-  };
+
+  function shiftEndDate({ target: { value: nextDate } }) {
+    if (date && endDate) {
+      const dayOffset = countDaysBetween(date, nextDate);
+      setValue("endDate", addCalendarDays(endDate, dayOffset), {
+        shouldDirty: true,
+      });
+    }
+  }
 
   return (
     <>
@@ -30,7 +39,7 @@ export default function EventScheduleFields({ form: { control, setValue } }) {
         <ControlledField
           control={control}
           name="date"
-          rules={dateRules}
+          rules={{ ...INTERVAL_RULES, onChange: shiftEndDate }}
           component={DateField}
           label="Start date"
         />

@@ -127,6 +127,21 @@ describe("the event form", () => {
     await waitForStoredEvents([{ title: "Foam weekend", endsAt }]);
   });
 
+  test("moves the end of an event that lasts several days with its start date", async () => {
+    const event = await createFoamParty("2038-07-09", {
+      endsAt: Date.parse("2038-07-12T03:00+03:00"),
+    });
+    await renderEditorApp(`/editor/events/${event.id}`);
+
+    await selectPickerValue("Start date", "2038-07-10");
+    await selectPickerValue("Start date", "2038-07-16");
+    await pressButtons("Save");
+
+    await waitForStoredEvents([
+      { endsAt: Date.parse("2038-07-19T03:00+03:00") },
+    ]);
+  });
+
   test("duplicates an event without its attendees, cancellation or series", async () => {
     await createFoamParty("2038-07-09", {
       attendeeCount: 5,
