@@ -37,6 +37,9 @@ export default function LibraryImageButton({ onUpload }) {
       <AppText variant="bodyBold" color="accent">
         {isUploading ? "Uploading…" : LABEL}
       </AppText>
+      <AppText variant="caption" color="secondaryText">
+        JPEG or HEIC
+      </AppText>
     </PressableControl>
   );
 }

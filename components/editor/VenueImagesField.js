@@ -11,7 +11,7 @@ import UrlField from "./UrlField";
 
 export default function VenueImagesField({ form: { control, getValues } }) {
   const { field, fieldState } = useController({ control, name: "imageUrls" });
-  const { value: imageUrls, onChange, onBlur } = field;
+  const { ref: registerInput, value: imageUrls, onChange, onBlur } = field;
 
   function appendUrl(url) {
     // An upload takes seconds, in which the editor can change the other addresses.
@@ -39,6 +39,8 @@ export default function VenueImagesField({ form: { control, getValues } }) {
         <View key={index} style={styles.row}>
           <ImagePreview urlText={url} style={styles.thumbnail} />
           <UrlField
+            // A refused save focuses the registered input, which scrolls its error into view.
+            ref={fieldState.error?.[index] ? registerInput : null}
             accessibilityLabel={`Address of photo ${index + 1}`}
             icon={null}
             value={url}

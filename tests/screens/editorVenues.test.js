@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { TextInput } from "react-native";
 import { readCollection } from "../support/database";
 import {
   enterFieldTexts,
@@ -140,6 +141,17 @@ describe("a venue's photos", () => {
     expect(
       await screen.findByText("Enter a full address that starts with https://"),
     ).toBeOnTheScreen();
+  });
+
+  test("focus the invalid address when a save is refused", async () => {
+    await openVenueForm({ imageUrls: ["https://example.com/old.jpg"] });
+
+    await pressButtons("Add by address", "Save");
+
+    await waitFor(() => {
+      const focusedInput = TextInput.prototype.focus.mock.contexts.at(-1);
+      expect(focusedInput.props.accessibilityLabel).toBe("Address of photo 2");
+    });
   });
 });
 
