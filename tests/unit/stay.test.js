@@ -5,18 +5,16 @@ import {
   countDaysBetween,
 } from "../../functions/domain/calendarDate";
 import {
-  isEventInStay,
+  getStayInterval,
+  isEventInInterval,
   isStayOver,
   staySchema,
 } from "../../functions/domain/stay";
+import { parseSummerTime } from "../support/summerEvents";
 
 const STAY = { stayStart: "2027-07-05", stayEnd: "2027-07-09" };
 
-function parseResortTime(dateTimeText) {
-  return Date.parse(`2027-${dateTimeText}+03:00`);
-}
-
-describe("isEventInStay", () => {
+describe("the interval of a stay", () => {
   test.each([
     ["starts at 23:45 on the last date", "07-09T23:45", "07-10T04:00", true],
     ["runs into the first date", "07-04T23:00", "07-05T04:00", true],
@@ -29,21 +27,23 @@ describe("isEventInStay", () => {
     ["ends before the first date", "07-04T20:00", "07-04T23:59", false],
   ])("an event that %s", (title, startText, endText, expectedResult) => {
     const event = {
-      startsAt: parseResortTime(startText),
-      endsAt: parseResortTime(endText),
+      startsAt: parseSummerTime(startText),
+      endsAt: parseSummerTime(endText),
     };
 
-    expect(isEventInStay(event, STAY)).toBe(expectedResult);
+    expect(isEventInInterval(event, getStayInterval(STAY))).toBe(
+      expectedResult,
+    );
   });
 });
 
 describe("isStayOver", () => {
   test("is false during the last night", () => {
-    expect(isStayOver(STAY, parseResortTime("07-10T05:59"))).toBe(false);
+    expect(isStayOver(STAY, parseSummerTime("07-10T05:59"))).toBe(false);
   });
 
   test("is true from 06:00 on the next day", () => {
-    expect(isStayOver(STAY, parseResortTime("07-10T06:00"))).toBe(true);
+    expect(isStayOver(STAY, parseSummerTime("07-10T06:00"))).toBe(true);
   });
 });
 

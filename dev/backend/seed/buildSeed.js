@@ -1,9 +1,10 @@
+import { buildAttendanceDocuments } from "./attendanceDocuments.js";
 import { buildChatDocuments } from "./chatDocuments.js";
 import { buildEventSchedule } from "./eventSchedule.js";
 import { buildGuideDocuments } from "./guideDocuments.js";
 import { buildModerationDocuments } from "./moderationDocuments.js";
 import { buildPhotoDocuments } from "./photoDocuments.js";
-import { buildAttendanceDocuments, buildUsers } from "./userDocuments.js";
+import { buildUsers } from "./userDocuments.js";
 
 /** Returns the seed's `users`, and its `documents` as `{ path, fields }` with instants in epoch milliseconds. */
 export function buildSeed({ mediaBaseUrl, nowMs }) {

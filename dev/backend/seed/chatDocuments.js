@@ -1,3 +1,4 @@
+import { buildMemberProfile } from "../../../functions/chat/chatDocuments.js";
 import {
   buildDirectConversationId,
   ROOM_CONVERSATION_ID,
@@ -11,8 +12,8 @@ function findUser(users, displayName) {
 }
 
 function buildMessageDocuments(conversationId, messages, { users, nowMs }) {
-  return messages.map(({ senderName, ageMinutes, body }) => {
-    const sender = findUser(users, senderName);
+  return messages.map(({ senderDisplayName, ageMinutes, body }) => {
+    const sender = findUser(users, senderDisplayName);
     const clientId = buildSeedId("messages", body);
     return {
       path: `conversations/${conversationId}/messages/${clientId}`,
@@ -20,7 +21,7 @@ function buildMessageDocuments(conversationId, messages, { users, nowMs }) {
         conversationId,
         clientId,
         senderId: sender.userId,
-        senderDisplayName: senderName,
+        senderDisplayName,
         senderRole: sender.profile.role,
         body,
         hidden: false,
@@ -57,12 +58,11 @@ function buildDirectConversationDocuments(
     lastMessagePreview: lastMessage.body,
   };
   for (const { userId, profile } of members) {
-    const { displayName, avatarUrl, role } = profile;
-    fields.memberProfiles[userId] = { displayName, avatarUrl, role };
+    fields.memberProfiles[userId] = buildMemberProfile(profile);
     fields.unreadCountByUserId[userId] =
       userId === lastMessage.senderId ? 0 : unreadCount;
     fields.sentCountByUserId[userId] = messages.filter(
-      ({ senderName }) => senderName === displayName,
+      ({ senderDisplayName }) => senderDisplayName === profile.displayName,
     ).length;
   }
   return [

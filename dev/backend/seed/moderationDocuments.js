@@ -1,3 +1,4 @@
+import { BLOCKED_TERMS_PATH } from "../../../functions/domain/blockedTerms.js";
 import { ROOM_CONVERSATION_ID } from "../../../functions/domain/conversationId.js";
 import { DAY_MS, MINUTE_MS } from "../../../functions/domain/durations.js";
 import {
@@ -71,7 +72,7 @@ export function buildModerationDocuments({ users, nowMs }) {
     ...buildReportDocuments(nowMs),
     ...suspensionDocuments,
     {
-      path: "blockedTerms/current",
+      path: BLOCKED_TERMS_PATH,
       fields: { terms: ["fake id", "laughing gas"] },
     },
   ];

@@ -1,5 +1,6 @@
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
+import { splitIntoChunks } from "../../../functions/domain/chunks.js";
 import { convertInstants } from "../convertInstants.js";
 import { buildSeed } from "./buildSeed.js";
 
@@ -24,16 +25,9 @@ async function replaceAuthUsers(users) {
 
 async function writeDocuments(documents) {
   const firestore = getFirestore();
-  for (
-    let startIndex = 0;
-    startIndex < documents.length;
-    startIndex += MAX_BATCH_SIZE
-  ) {
+  for (const chunk of splitIntoChunks(documents, MAX_BATCH_SIZE)) {
     const batch = firestore.batch();
-    for (const { path, fields } of documents.slice(
-      startIndex,
-      startIndex + MAX_BATCH_SIZE,
-    )) {
+    for (const { path, fields } of chunk) {
       batch.set(firestore.doc(path), convertInstants(fields));
     }
     await batch.commit();

@@ -1,7 +1,6 @@
 import { addCalendarDays } from "../../../functions/domain/calendarDate.js";
 import { DAY_MS } from "../../../functions/domain/durations.js";
 import { getNightDate } from "../../../functions/domain/resortTime.js";
-import { isEventInStay } from "../../../functions/domain/stay.js";
 import {
   AVATAR_IMAGE_NAMES,
   HOLIDAYMAKER_NAMES,
@@ -13,7 +12,7 @@ import {
   getSeedMediaUrl,
   getSeedObjectKey,
 } from "./mediaPaths.js";
-import { buildSeedId, createSeededRandom } from "./seededRandom.js";
+import { buildSeedId } from "./seededRandom.js";
 import { TEST_LOGINS } from "./testLogins.js";
 
 function buildAvatarFields(displayName, mediaBaseUrl) {
@@ -62,28 +61,5 @@ export function buildUsers({ mediaBaseUrl, nowMs }) {
         createdAt,
       },
     }),
-  );
-}
-
-/** Each user attends an event of their stay with the probability `attendanceRate` of its series. */
-export function buildAttendanceDocuments({ users, events, nowMs }) {
-  const random = createSeededRandom("attendance");
-  return users.flatMap(({ userId, profile }) =>
-    events
-      .filter(
-        (event) =>
-          isEventInStay(event, profile) &&
-          random.getNumber(0, 1) < event.attendanceRate,
-      )
-      .map((event) => ({
-        path: `attendance/${event.id}_${userId}`,
-        fields: {
-          userId,
-          eventId: event.id,
-          allowContact: profile.allowContact,
-          isListed: true,
-          createdAt: Math.round(nowMs - random.getNumber(3, 4) * DAY_MS),
-        },
-      })),
   );
 }

@@ -1,71 +1,75 @@
 import { REPORTED_USER_NAME } from "./community.js";
 
 export const REPORTED_MESSAGE = {
-  senderName: REPORTED_USER_NAME,
+  senderDisplayName: REPORTED_USER_NAME,
   ageMinutes: 1490,
   body: "CHEAP wristbands for every club, cash only, message me now!!!",
 };
 
 export const ROOM_MESSAGES = [
   {
-    senderName: "Eleni Vlachou",
+    senderDisplayName: "Eleni Vlachou",
     ageMinutes: 1560,
     body: "Kalispera, and welcome to everyone who landed today! Ask anything here and one of us will know.",
   },
   REPORTED_MESSAGE,
   {
-    senderName: "Eleni Vlachou",
+    senderDisplayName: "Eleni Vlachou",
     ageMinutes: 1475,
     body: "A reminder to buy tickets only from the venue or the link on the event.",
   },
   {
-    senderName: "Callum",
+    senderDisplayName: "Callum",
     ageMinutes: 310,
     body: "Anywhere showing the match this week?",
   },
   {
-    senderName: "Marcus Webb",
+    senderDisplayName: "Marcus Webb",
     ageMinutes: 304,
     body: "Extra Time has it on the big screen. Get there early for a booth",
   },
   {
-    senderName: "Lotte de Vries",
+    senderDisplayName: "Lotte de Vries",
     ageMinutes: 185,
     body: "Found a room key with a yellow duck on it by the jetty. It's at lost property now 🦆",
   },
   {
-    senderName: "Kieran",
+    senderDisplayName: "Kieran",
     ageMinutes: 171,
     body: "THAT'S MY DUCK. Thank you!!",
   },
   {
-    senderName: "Priya Nair",
+    senderDisplayName: "Priya Nair",
     ageMinutes: 52,
     body: "Is the Blue Caves trip worth the early start?",
   },
   {
-    senderName: "Alex Morgan",
+    senderDisplayName: "Alex Morgan",
     ageMinutes: 48,
     body: "100%. Clearest water I've ever seen, and you can sleep on the way back",
   },
   {
-    senderName: "Sofia Rossi",
+    senderDisplayName: "Sofia Rossi",
     ageMinutes: 45,
     body: "Sit on the left for the caves",
   },
   {
-    senderName: "Sofia Rossi",
+    senderDisplayName: "Sofia Rossi",
     ageMinutes: 44,
     body: "And take a hat, there's no shade on the top deck",
   },
-  { senderName: "Priya Nair", ageMinutes: 40, body: "Sold, booking it now 🙌" },
   {
-    senderName: "Niamh",
+    senderDisplayName: "Priya Nair",
+    ageMinutes: 40,
+    body: "Sold, booking it now 🙌",
+  },
+  {
+    senderDisplayName: "Niamh",
     ageMinutes: 9,
     body: "Four of us from Cork just got in. Who's out later?",
   },
   {
-    senderName: "Tom Reid",
+    senderDisplayName: "Tom Reid",
     ageMinutes: 6,
     body: "We're meeting under the Neon Palm at ten, come and say hi",
   },
@@ -78,22 +82,22 @@ export const DIRECT_CONVERSATIONS = [
     unreadCount: 2,
     messages: [
       {
-        senderName: "Jess Cole",
+        senderDisplayName: "Jess Cole",
         ageMinutes: 95,
         body: "Hi! Saw you're down for the boat party. Have you done it before?",
       },
       {
-        senderName: "Alex Morgan",
+        senderDisplayName: "Alex Morgan",
         ageMinutes: 90,
         body: "Last year, it was the best night of the trip. How many of you are there?",
       },
       {
-        senderName: "Jess Cole",
+        senderDisplayName: "Jess Cole",
         ageMinutes: 14,
         body: "Three, if we can get Megan off her sunbed",
       },
       {
-        senderName: "Jess Cole",
+        senderDisplayName: "Jess Cole",
         ageMinutes: 13,
         body: "Meet at the jetty at half five?",
       },
@@ -104,12 +108,12 @@ export const DIRECT_CONVERSATIONS = [
     unreadCount: 0,
     messages: [
       {
-        senderName: "Tom Reid",
+        senderDisplayName: "Tom Reid",
         ageMinutes: 260,
         body: "We need one more for the quiz team. Any good at music rounds?",
       },
       {
-        senderName: "Alex Morgan",
+        senderDisplayName: "Alex Morgan",
         ageMinutes: 245,
         body: "Unbeatable on anything before 2010. Count me in",
       },
@@ -120,12 +124,12 @@ export const DIRECT_CONVERSATIONS = [
     unreadCount: 0,
     messages: [
       {
-        senderName: "Alex Morgan",
+        senderDisplayName: "Alex Morgan",
         ageMinutes: 1700,
         body: "I think I walked off with your sunglasses, sorry! Left them behind the bar at Flamingo",
       },
       {
-        senderName: "Priya Nair",
+        senderDisplayName: "Priya Nair",
         ageMinutes: 1640,
         body: "Got them, thank you 😎",
       },
