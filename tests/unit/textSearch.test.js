@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import {
-  matchesSearchQuery,
   normalizeSearchText,
   splitSearchWords,
 } from "../../functions/domain/textSearch.js";
+import { searchVenues } from "../../lib/guide/guideSearch";
 
 const PROPERTY_OPTIONS = { seed: 20270709, numRuns: 500 };
 const wordArbitrary = fc.string({
@@ -13,7 +13,11 @@ const wordArbitrary = fc.string({
 const wordListArbitrary = fc.array(wordArbitrary, { minLength: 1 });
 const unicodeTextArbitrary = fc.string({ unit: "binary" });
 
-describe("matchesSearchQuery", () => {
+function matchesSearchQuery(text, query) {
+  return searchVenues([{ name: text, description: "" }], query).length === 1;
+}
+
+describe("a text search", () => {
   test.each([
     ["cafe", "Café del Mar"],
     ["CAFÉ", "cafe del mar"],
