@@ -23,7 +23,7 @@ export function formatDistance(distanceMeters) {
   return `${(roundedMeters / 1000).toFixed(roundedMeters < 9950 ? 1 : 0)} km`;
 }
 
-export function getCompassDirection(origin, destination) {
+function getCompassDirection(origin, destination) {
   const sectorIndex = Math.round(getBearingDegrees(origin, destination) / 45);
   return COMPASS_DIRECTIONS[sectorIndex % COMPASS_DIRECTIONS.length];
 }

@@ -5,7 +5,7 @@ import { json } from "node:stream/consumers";
 const MAX_NOTIFICATIONS_PER_REQUEST = 100;
 
 /** The relay reports a token with this prefix as APNs reports one of an uninstalled app. */
-export const UNREGISTERED_TOKEN_PREFIX = "unregistered-";
+const UNREGISTERED_TOKEN_PREFIX = "unregistered-";
 
 function hasUnregisteredToken(notification) {
   return notification.tokens[0].startsWith(UNREGISTERED_TOKEN_PREFIX);

@@ -1,6 +1,6 @@
 import { createListenerSet } from "./listenerSet";
 
-export const FAKE_PUSH_TOKEN = "fake-push-token";
+const FAKE_PUSH_TOKEN = "fake-push-token";
 
 /** A PushGateway with a fixed token. `emitPush(data)` and `emitTap(data)` simulate the system. */
 export function createFakePushGateway({ pushToken = FAKE_PUSH_TOKEN } = {}) {

@@ -13,7 +13,7 @@ const MAX_INPUT_LENGTH = 5000;
 const EDGE_SYMBOL_PATTERN = /^[\p{S}@*#]|[\p{S}@*#]$/u;
 
 /** Returns the form in which terms are compared: the normalized words of `text`, joined by spaces. */
-export function normalizeTerm(text) {
+function normalizeTerm(text) {
   return splitSearchWords(text).join(" ");
 }
 

@@ -11,13 +11,8 @@ export function isCalendarDate(text) {
   return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
 }
 
-/** Returns the Date at the start of `calendarDate` in the device's time zone. */
-export function parseCalendarDate(calendarDate) {
-  return parseISO(calendarDate);
-}
-
 /** Returns the calendar date that the Date `localDate` has in the device's time zone. */
-export function getCalendarDate(localDate) {
+function getCalendarDate(localDate) {
   return formatISO(localDate, { representation: "date" });
 }
 

@@ -14,20 +14,8 @@ export const CONTENT_COLLECTION_NAMES = [
   "announcements",
 ];
 export const ORDERED_COLLECTION_NAMES = ["tracks", "videos"];
-export const VENUE_CATEGORIES = [
-  "bar",
-  "club",
-  "pub",
-  "excursion",
-  "beach",
-  "other",
-];
-export const USEFUL_NUMBER_GROUPS = [
-  "emergency",
-  "medical",
-  "transport",
-  "other",
-];
+const VENUE_CATEGORIES = ["bar", "club", "pub", "excursion", "beach", "other"];
+const USEFUL_NUMBER_GROUPS = ["emergency", "medical", "transport", "other"];
 
 export const MAX_LENGTH = {
   title: 80,
@@ -40,7 +28,7 @@ export const MAX_LENGTH = {
   url: 1000,
 };
 export const MAX_VENUE_IMAGE_COUNT = 8;
-export const MAX_EVENT_DAY_COUNT = 14;
+const MAX_EVENT_DAY_COUNT = 14;
 const MAX_TRACK_DURATION_SECONDS = 24 * 60 * 60;
 
 const HTTPS_URL_PATTERN = /^https:\/\/[^\s/?#@\\.]+(\.[^\s/?#@\\.]+)+([/?#]|$)/;

@@ -3,7 +3,7 @@ import { RESORT } from "./resort.js";
 const EARTH_RADIUS_METERS = 6_371_000;
 
 /** Covers all of Corfu and day trips to Paxos and the mainland coast. */
-export const FAR_FROM_RESORT_METERS = 75_000;
+const FAR_FROM_RESORT_METERS = 75_000;
 
 function convertToRadians(degrees) {
   return (degrees * Math.PI) / 180;

@@ -2,7 +2,7 @@ import * as v from "valibot";
 import { createTextSchema } from "./fieldSchemas.js";
 
 // firestore.rules repeats these two limits, because the owner writes `displayName` directly.
-export const MIN_DISPLAY_NAME_LENGTH = 2;
+const MIN_DISPLAY_NAME_LENGTH = 2;
 export const MAX_DISPLAY_NAME_LENGTH = 30;
 
 const DISPLAY_NAME_MESSAGE = `Your name needs ${MIN_DISPLAY_NAME_LENGTH} to ${MAX_DISPLAY_NAME_LENGTH} characters.`;

@@ -13,7 +13,7 @@ function getClockChangeMs(year, monthIndex) {
   return lastDayMs - new Date(lastDayMs).getUTCDay() * DAY_MS;
 }
 
-export function getResortOffsetMs(epochMs) {
+function getResortOffsetMs(epochMs) {
   const year = new Date(epochMs).getUTCFullYear();
   const isSummerTime =
     epochMs >= getClockChangeMs(year, MARCH_INDEX) &&

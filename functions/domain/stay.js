@@ -5,7 +5,7 @@ import { calendarDateSchema } from "./fieldSchemas.js";
 import { getNightDate, getResortEpochMs } from "./resortTime.js";
 
 // firestore.rules repeats this limit, because the owner writes the stay directly.
-export const MAX_STAY_DAY_COUNT = 60;
+const MAX_STAY_DAY_COUNT = 60;
 export const DEFAULT_PERIOD_DAY_COUNT = 14;
 
 /** A stay has both dates or neither (both null), and at most 60 dates, counting both ends. */

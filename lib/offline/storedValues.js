@@ -9,7 +9,7 @@ export function serializeValue(value) {
 }
 
 /** Returns the value in `text`, or undefined if `text` is absent, truncated or of an unknown version. */
-export function deserializeValue(key, text) {
+function deserializeValue(key, text) {
   if (text === null) {
     return undefined;
   }

@@ -11,7 +11,7 @@ export function buildSvgDocument(
 }
 
 /** Every draw function returns markup: a string, or a nested array of strings. */
-export function joinMarkup(markup) {
+function joinMarkup(markup) {
   return [markup].flat(Infinity).join("");
 }
 

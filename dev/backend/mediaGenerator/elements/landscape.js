@@ -19,7 +19,7 @@ function drawCloud(color) {
   );
 }
 
-export function drawSky({ palette, random }, { horizonY, sunX }) {
+function drawSky({ palette, random }, { horizonY, sunX }) {
   const sunY = horizonY - palette.sunHeight;
   const sunRadius = 135 - palette.sunHeight / 4.5;
   const stars = repeatMarkup(90, () =>

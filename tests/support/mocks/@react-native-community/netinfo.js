@@ -22,10 +22,6 @@ export default {
   },
 };
 
-export function isNetworkConnected() {
-  return networkState.isConnected;
-}
-
 export function setNetworkConnected(isConnected) {
   networkState = isConnected ? ONLINE_STATE : OFFLINE_STATE;
   listeners.forEach((listener) => listener(networkState));
