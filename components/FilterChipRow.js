@@ -3,18 +3,13 @@ import { SPACING } from "../lib/designTokens";
 import FilterChip from "./FilterChip";
 
 /** One chip per `{ value, label, color }` of `options`. It scrolls through the 16 dp padding of its parent. */
-export default function FilterChipRow({
-  options,
-  value,
-  onValueChange,
-  style,
-}) {
+export default function FilterChipRow({ options, value, onValueChange }) {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.row, style]}
+      style={styles.row}
       contentContainerStyle={styles.content}
     >
       {options.map((option) => (

@@ -2,9 +2,9 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../lib/designTokens";
 import GroupLabel from "./GroupLabel";
 
-export default function MenuGroup({ title, style, children }) {
+export default function MenuGroup({ title, children }) {
   return (
-    <View style={[styles.group, style]}>
+    <View style={styles.group}>
       {Boolean(title) && <GroupLabel style={styles.label}>{title}</GroupLabel>}
       {children}
     </View>

@@ -5,15 +5,9 @@ import AppText from "./AppText";
 import SurfaceCard from "./SurfaceCard";
 
 /** An icon, a `value` and its `label`. `color` is a palette key. */
-export default function MetricPill({
-  icon,
-  value,
-  label,
-  color = "accent",
-  style,
-}) {
+export default function MetricPill({ icon, value, label, color = "accent" }) {
   return (
-    <SurfaceCard style={[styles.pill, style]}>
+    <SurfaceCard style={styles.pill}>
       <AppIcon name={icon} size={14} color={color} />
       <AppText variant="detailBold" color={color}>
         {value}

@@ -11,13 +11,12 @@ export default function SearchField({
   placeholder,
   value,
   onValueChange,
-  style,
 }) {
   const palette = usePalette();
   const inputStyles = useThemedStyles(createInputStyles);
 
   return (
-    <View style={[inputStyles.box, styles.box, style]}>
+    <View style={[inputStyles.box, styles.box]}>
       <AppIcon name="search" size={18} color="secondaryText" />
       <TextInput
         role="searchbox"

@@ -5,15 +5,9 @@ import AppText from "./AppText";
 import PressableControl from "./PressableControl";
 import TitleBlock from "./TitleBlock";
 
-export default function SectionHeading({
-  title,
-  subtitle,
-  linkLabel = "See all",
-  onLinkPress,
-  style,
-}) {
+export default function SectionHeading({ title, subtitle, onLinkPress }) {
   return (
-    <View style={[styles.heading, style]}>
+    <View style={styles.heading}>
       <TitleBlock
         role="heading"
         variant="title"
@@ -22,12 +16,12 @@ export default function SectionHeading({
       />
       {onLinkPress && (
         <PressableControl
-          label={`${linkLabel}: ${title}`}
+          label={`See all: ${title}`}
           onPress={onLinkPress}
           style={styles.link}
         >
           <AppText variant="detailBold" color="accent">
-            {linkLabel}
+            See all
           </AppText>
           <AppIcon name="arrow-forward" size={14} color="accent" />
         </PressableControl>

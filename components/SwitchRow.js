@@ -13,12 +13,11 @@ export default function SwitchRow({
   onValueChange,
   isDisabled,
   errorMessage,
-  style,
 }) {
   const palette = usePalette();
 
   return (
-    <FieldFrame errorMessage={errorMessage} style={style}>
+    <FieldFrame errorMessage={errorMessage}>
       <PressableControl
         role="switch"
         label={label}

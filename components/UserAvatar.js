@@ -14,12 +14,7 @@ function buildMonogram(displayName) {
 }
 
 /** Shows `avatarUrl`, else the initials of `displayName`, else a person icon. It is decorative. */
-export default function UserAvatar({
-  displayName,
-  avatarUrl,
-  size = 44,
-  style,
-}) {
+export default function UserAvatar({ displayName, avatarUrl, size = 44 }) {
   const fallback = displayName ? (
     <AppText
       variant="rowTitle"
@@ -34,7 +29,7 @@ export default function UserAvatar({
   );
 
   return (
-    <View aria-hidden style={style}>
+    <View aria-hidden>
       <RemoteImage
         uri={avatarUrl}
         fallback={fallback}

@@ -6,7 +6,7 @@ import { useGuideCollection } from "../../lib/hooks/useGuideCollection";
 import NoticeBanner from "../NoticeBanner";
 
 /** Renders nothing while every announcement has expired. */
-export default function AnnouncementList({ style }) {
+export default function AnnouncementList() {
   const { documents } = useGuideCollection("announcements");
   const announcements = selectActiveAnnouncements(documents, useCurrentTime());
 
@@ -14,7 +14,7 @@ export default function AnnouncementList({ style }) {
     return null;
   }
   return (
-    <View style={[styles.list, style]}>
+    <View style={styles.list}>
       {announcements.map(({ id, text }) => (
         <NoticeBanner key={id} icon="megaphone" tone="accent" title={text} />
       ))}

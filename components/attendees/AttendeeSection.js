@@ -8,14 +8,14 @@ import NoticeBanner from "../NoticeBanner";
 import AttendeeList from "./AttendeeList";
 import AttendeeVisibilityControl from "./AttendeeVisibilityControl";
 
-export default function AttendeeSection({ event, style }) {
+export default function AttendeeSection({ event }) {
   const { isSignedIn, userId } = useSession();
   const { isAttending, isListed, attendeeCount, setAttendance } =
     useEventAttendance(event);
   const openSignIn = useSignInGate("viewAttendees");
 
   return (
-    <View style={[styles.section, style]}>
+    <View style={styles.section}>
       <AppText role="heading" variant="heading">
         Who&apos;s going ({attendeeCount})
       </AppText>

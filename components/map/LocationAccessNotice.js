@@ -5,7 +5,7 @@ import NoticeBanner from "../NoticeBanner";
  * Explains why `access` (from useLocationPermission) gives no position, and offers the fix. `purpose`
  * completes the sentence: "to see where you are". Renders nothing while location is available.
  */
-export default function LocationAccessNotice({ access, purpose, style }) {
+export default function LocationAccessNotice({ access, purpose }) {
   const { permissionStatus, canAskAgain, isServiceEnabled, requestPermission } =
     access;
 
@@ -14,7 +14,6 @@ export default function LocationAccessNotice({ access, purpose, style }) {
       <NoticeBanner
         icon="location"
         message={`Location is switched off on this phone. Switch it on ${purpose}.`}
-        style={style}
       />
     );
   }
@@ -27,7 +26,6 @@ export default function LocationAccessNotice({ access, purpose, style }) {
       message={`Glendi doesn't have permission to use your location. Allow it ${purpose}.`}
       actionLabel={canAskAgain ? "Allow location" : "Open Settings"}
       onActionPress={() => (canAskAgain ? requestPermission() : openSettings())}
-      style={style}
     />
   );
 }
