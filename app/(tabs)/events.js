@@ -104,7 +104,7 @@ export default function EventsTabScreen() {
     attendedEvents,
     stay,
   });
-  const isEndedStay =
+  const hasStayEnded =
     scope === "stay" && stay !== null && isStayOver(stay, nowMs);
 
   const header = (
@@ -142,9 +142,9 @@ export default function EventsTabScreen() {
         filterValue={scope}
         query={deferredQuery}
         searchActions={scope === "upcoming" ? [] : [WIDEN_SEARCH_ACTION]}
-        header={isEndedStay && <StayOverNotice />}
-        allEndedNotice={isEndedStay ? null : ALL_ENDED_NOTICE}
-        emptyNotice={!isEndedStay && <EmptyScopeNotice scope={scope} />}
+        header={hasStayEnded && <StayOverNotice />}
+        allEndedNotice={hasStayEnded ? null : ALL_ENDED_NOTICE}
+        emptyNotice={!hasStayEnded && <EmptyScopeNotice scope={scope} />}
       />
     </ScreenContainer>
   );

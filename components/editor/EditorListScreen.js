@@ -13,7 +13,7 @@ import SkeletonList from "../SkeletonList";
 import ConnectionNotice from "./ConnectionNotice";
 
 // By default FlashList follows the first visible row, which would hide a row added or moved above it.
-const FIXED_SCROLL_OFFSET = { disabled: true };
+const DISABLED_POSITION_ANCHOR = { disabled: true };
 
 function RowSeparator() {
   return <View style={styles.separator} />;
@@ -79,7 +79,7 @@ export default function EditorListScreen({
               <GuideUnavailableNotice />
             )
           }
-          maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+          maintainVisibleContentPosition={DISABLED_POSITION_ANCHOR}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

@@ -8,7 +8,7 @@ import SkeletonList from "../SkeletonList";
 
 export default function NoAttendedEventsNotice({ onBrowse }) {
   const { isSignedIn } = useSession();
-  const requestSignIn = useSignInGate("viewAttendedEvents");
+  const openSignIn = useSignInGate("viewAttendedEvents");
   const isAttendanceLoaded = useIsAttendanceLoaded();
   const isOffline = useIsOffline();
 
@@ -31,7 +31,7 @@ export default function NoAttendedEventsNotice({ onBrowse }) {
       actions={[
         isSignedIn
           ? { label: "Browse events", onPress: onBrowse }
-          : { label: "Sign in", onPress: requestSignIn },
+          : { label: "Sign in", onPress: openSignIn },
       ]}
     />
   );

@@ -16,7 +16,7 @@ const CELL_PADDING = 5;
 const SKELETON_ROW_COUNT = 3;
 
 // A new photo reflows every row, so there is no position to keep, and keeping one would hide it above the first row.
-const CONTENT_POSITION_OPTIONS = { disabled: true };
+const DISABLED_POSITION_ANCHOR = { disabled: true };
 
 function PhotoGridSkeleton({ columnCount }) {
   return (
@@ -61,7 +61,7 @@ export default function PhotoGrid({ ref, feed, feedName, emptyNotice }) {
       )}
       onEndReached={feed.loadMore}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+      maintainVisibleContentPosition={DISABLED_POSITION_ANCHOR}
       ListHeaderComponent={
         <OfflineNotice
           isOffline={feed.isOffline}

@@ -7,7 +7,7 @@ import UserAvatar from "../UserAvatar";
 
 export default function AccountCard({ style }) {
   const { isSignedIn, profile } = useSession();
-  const requestSignIn = useSignInGate("viewAccount");
+  const openSignIn = useSignInGate("viewAccount");
 
   return (
     <CompactRow
@@ -23,7 +23,7 @@ export default function AccountCard({ style }) {
       }
       trailing={
         !isSignedIn && (
-          <PillButton label="Sign in" size="small" onPress={requestSignIn} />
+          <PillButton label="Sign in" size="small" onPress={openSignIn} />
         )
       }
       onPress={() => router.navigate("/profile")}

@@ -10,7 +10,7 @@ import SkeletonList from "../SkeletonList";
 import GuideUnavailableNotice from "./GuideUnavailableNotice";
 
 // FlashList anchors the first visible row by default, which would hide rows that a new filter inserts above it.
-const UNANCHORED_POSITION = { disabled: true };
+const DISABLED_POSITION_ANCHOR = { disabled: true };
 
 function EmptyResult({ syncedAt, query, searchActions, emptyNotice }) {
   if (!syncedAt) {
@@ -58,7 +58,7 @@ export default function GuideList({
       ref={listRef}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={UNANCHORED_POSITION}
+      maintainVisibleContentPosition={DISABLED_POSITION_ANCHOR}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>

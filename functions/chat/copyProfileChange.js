@@ -53,8 +53,8 @@ function copyToAttendance(userReference) {
 /** Copies a changed name, avatar or role to the user's conversations, and `allowContact` to their attendance. */
 export const copyProfileChange = onDocumentUpdated(
   { document: "users/{userId}", retry: true },
-  async (event) => {
-    const { before, after } = event.data;
+  async (triggerEvent) => {
+    const { before, after } = triggerEvent.data;
     if (
       !isDeepStrictEqual(
         buildMemberProfile(before.data()),

@@ -12,7 +12,7 @@ const POSITION_ANCHOR = {
 /** Tracks the inverted list of `messages`: `unseenCount` is how many have arrived since the user scrolled up. */
 export function useMessageListScroll({ messages, userId, lastSentClientId }) {
   const listRef = useRef(null);
-  const isReducedMotion = useReducedMotion();
+  const isMotionReduced = useReducedMotion();
   // null while the newest message is in view.
   const [lastSeenAt, setLastSeenAt] = useState(null);
 
@@ -25,7 +25,7 @@ export function useMessageListScroll({ messages, userId, lastSentClientId }) {
   }
 
   function scrollToNewest() {
-    listRef.current?.scrollToOffset({ offset: 0, animated: !isReducedMotion });
+    listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
   }
 
   const handleSend = useEffectEvent(scrollToNewest);
@@ -43,7 +43,7 @@ export function useMessageListScroll({ messages, userId, lastSentClientId }) {
 
   // The anchor's automatic scroll is always animated. With no anchor, a new message appears without motion.
   const positionAnchor =
-    isReducedMotion && lastSeenAt === null ? undefined : POSITION_ANCHOR;
+    isMotionReduced && lastSeenAt === null ? undefined : POSITION_ANCHOR;
 
   return {
     listRef,

@@ -78,9 +78,9 @@ test.each([
   ["has no Auth user any more", (user) => getAuth().deleteUser(user.id)],
 ])(
   "refuses the token of an account that %s",
-  async (_description, deleteAccount) => {
+  async (_description, runDeletion) => {
     const user = await createTestAuthUser();
-    await deleteAccount(user);
+    await runDeletion(user);
 
     await expect(createProfile(user)).rejects.toMatchObject({
       details: { reason: "account-deleted" },

@@ -23,7 +23,7 @@ function sendInParallel(requestCount, sendRequest) {
   return Promise.all(Array.from({ length: requestCount }, sendRequest));
 }
 
-async function getAttendeeCount(event) {
+async function readAttendeeCount(event) {
   return (await readDocument(`events/${event.id}`)).attendeeCount;
 }
 
@@ -56,7 +56,7 @@ test("moves the event's updatedAt", async () => {
 test("counts 10 parallel requests by one user once", async () => {
   await sendInParallel(10, () => sendAttendance(user, event));
 
-  expect(await getAttendeeCount(event)).toBe(1);
+  expect(await readAttendeeCount(event)).toBe(1);
 });
 
 test("counts 20 parallel users exactly", async () => {
@@ -64,7 +64,7 @@ test("counts 20 parallel users exactly", async () => {
     sendAttendance(await createTestUser(), event),
   );
 
-  expect(await getAttendeeCount(event)).toBe(20);
+  expect(await readAttendeeCount(event)).toBe(20);
 });
 
 test("10 parallel withdrawals lower the count once", async () => {
@@ -74,7 +74,7 @@ test("10 parallel withdrawals lower the count once", async () => {
     sendAttendance(user, event, { isAttending: false }),
   );
 
-  expect(await getAttendeeCount(event)).toBe(0);
+  expect(await readAttendeeCount(event)).toBe(0);
 });
 
 test("changes isListed on an existing attendance", async () => {
@@ -101,7 +101,7 @@ test("allows leaving a cancelled event", async () => {
 
   await sendAttendance(user, event, { isAttending: false });
 
-  expect(await getAttendeeCount(event)).toBe(0);
+  expect(await readAttendeeCount(event)).toBe(0);
 });
 
 test("refuses to join a deleted event", async () => {

@@ -1,5 +1,5 @@
 import { performance } from "node:perf_hooks";
-import { setTimeout as sleep } from "node:timers/promises";
+import { setTimeout as waitForTimeout } from "node:timers/promises";
 
 export const ASYNC_TIMEOUT_MS = 20_000;
 const RETRY_INTERVAL_MS = 50;
@@ -20,7 +20,7 @@ export async function waitUntil(
     } catch (error) {
       lastError = error;
     }
-    await sleep(RETRY_INTERVAL_MS);
+    await waitForTimeout(RETRY_INTERVAL_MS);
   } while (performance.now() < deadline);
   throw lastError;
 }
