@@ -19,7 +19,7 @@ import {
   isDirectConversationId,
 } from "../domain/conversationId.js";
 import { idSchema } from "../domain/fieldSchemas.js";
-import { assertNoListedTerm } from "../moderation/blockedTerms.js";
+import { assertNoBlockedTermFromSnapshot } from "../moderation/blockedTerms.js";
 import { assertDirectConversationMember } from "./chatDocuments.js";
 import {
   addConversationUpdate,
@@ -64,7 +64,7 @@ async function storeMessage(message) {
     return;
   }
   assertNotSuspended(sender);
-  assertNoListedTerm(message.body, context.blockedTermsSnapshot);
+  assertNoBlockedTermFromSnapshot(message.body, context.blockedTermsSnapshot);
 
   const batch = getFirestore().batch();
   // The room has no document to update, so room senders never contend with each other.

@@ -10,7 +10,7 @@ export function getBlockedTermsReference() {
 }
 
 /** Throws `blocked-term` if `text` contains one. The error omits the term, because only editors may read the list. */
-export function assertNoListedTerm(text, termsSnapshot) {
+export function assertNoBlockedTermFromSnapshot(text, termsSnapshot) {
   if (containsBlockedTerm(text, termsSnapshot.get("terms") ?? [])) {
     throw createPermissionError(
       "blocked-term",
@@ -20,7 +20,7 @@ export function assertNoListedTerm(text, termsSnapshot) {
 }
 
 export async function assertNoBlockedTerm(text) {
-  assertNoListedTerm(text, await getBlockedTermsReference().get());
+  assertNoBlockedTermFromSnapshot(text, await getBlockedTermsReference().get());
 }
 
 /** Atomically replaces the list with the result of `computeTerms(terms)`. */
