@@ -35,7 +35,7 @@ test("a stay of days 1 to 5 lists only the day-1 event, and the upcoming scope l
   );
   await saveEvent(firebase, "Day 1 Party", firstDate);
   await saveEvent(firebase, "Day 10 Party", addCalendarDays(firstDate, 9));
-  await renderApp({ isFirstLaunch: true });
+  await renderApp({ needsOnboarding: true });
 
   await pressButton("Get started");
   await selectPickerValue("Arrive", firstDate);

@@ -91,7 +91,7 @@ test.each([
 );
 
 test("every control of onboarding has a role and a label", async () => {
-  await renderApp({ isFirstLaunch: true });
+  await renderApp({ needsOnboarding: true });
 
   const controls = await findControls("/onboarding");
 

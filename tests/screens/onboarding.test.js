@@ -9,7 +9,7 @@ const STAY = { stayStart: "2099-07-09", stayEnd: "2099-07-16" };
 
 describe("onboarding", () => {
   test("is not shown again after it is skipped", async () => {
-    const app = await renderApp({ isFirstLaunch: true });
+    const app = await renderApp({ needsOnboarding: true });
     await pressButton("Skip");
     await screen.findByTestId("tab-index");
 
@@ -19,7 +19,7 @@ describe("onboarding", () => {
   });
 
   test("saves the stay and the name with no connection", async () => {
-    const app = await renderApp({ isFirstLaunch: true, isOffline: true });
+    const app = await renderApp({ needsOnboarding: true, isOffline: true });
     await pressButton("Get started");
     await selectPickerValue("Arrive", "2099-07-09");
     await selectPickerValue("Leave", "2099-07-16");
@@ -36,7 +36,7 @@ describe("onboarding", () => {
   test("does not replace a linked event when sign-in is closed", async () => {
     const event = await createTestEvent();
     const location = `/events/${event.id}`;
-    const app = await renderApp({ isFirstLaunch: true, location });
+    const app = await renderApp({ needsOnboarding: true, location });
     await pressButton("I'm going");
 
     await pressButton("Continue as a guest");
@@ -45,7 +45,7 @@ describe("onboarding", () => {
   });
 
   test("accepts an empty form", async () => {
-    await renderApp({ isFirstLaunch: true });
+    await renderApp({ needsOnboarding: true });
     await pressButton("Get started");
 
     await pressButton("Show me what's on");
@@ -56,7 +56,7 @@ describe("onboarding", () => {
   test.each(["A", "A".repeat(31)])(
     "shows an error for the name %s and keeps it",
     async (displayName) => {
-      await renderApp({ isFirstLaunch: true });
+      await renderApp({ needsOnboarding: true });
       await pressButton("Get started");
       await fireEvent.changeText(
         await screen.findByLabelText("Display name"),

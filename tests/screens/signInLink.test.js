@@ -94,7 +94,7 @@ describe("on a first launch", () => {
   beforeEach(async () => {
     const mail = await requestMailFromOtherPhone(createTestEmail());
     app = await renderApp({
-      isFirstLaunch: true,
+      needsOnboarding: true,
       location: getLinkPath(mail),
     });
   });

@@ -56,7 +56,7 @@ export async function renderApp({
   user,
   location = "/",
   localSettings,
-  isFirstLaunch = false,
+  needsOnboarding = false,
   isOffline = false,
   services: serviceOverrides,
 } = {}) {
@@ -71,7 +71,10 @@ export async function renderApp({
   }
 
   await storeLaunchState(services.firebase, {
-    localSettings: { hasCompletedOnboarding: !isFirstLaunch, ...localSettings },
+    localSettings: {
+      hasCompletedOnboarding: !needsOnboarding,
+      ...localSettings,
+    },
     account:
       user && (await readAccountState({ userId: user.id, email: user.email })),
   });
