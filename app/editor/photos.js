@@ -1,8 +1,8 @@
 import { useState } from "react";
 import FilterChipRow from "../../components/FilterChipRow";
+import ApprovedPhotoList from "../../components/gallery/ApprovedPhotoList";
 import PendingPhotoList from "../../components/gallery/PendingPhotoList";
 import PhotoReviewButtons from "../../components/gallery/PhotoReviewButtons";
-import PublishedPhotoList from "../../components/gallery/PublishedPhotoList";
 import PillButton from "../../components/PillButton";
 import ScreenContainer from "../../components/ScreenContainer";
 import ScreenHeader from "../../components/ScreenHeader";
@@ -67,7 +67,7 @@ export default function PhotoQueueScreen() {
           onSelectionChange={selectPhotos}
         />
       ) : (
-        <PublishedPhotoList />
+        <ApprovedPhotoList />
       )}
     </ScreenContainer>
   );

@@ -11,7 +11,7 @@ const EMPTY_NOTICE = {
   message: "Photos that you approve appear here.",
 };
 
-export default function PublishedPhotoList() {
+export default function ApprovedPhotoList() {
   const { documents, isOffline, syncedAt, loadMore } = useApprovedPhotos();
   const { profilesByUserId, refreshProfiles } = useUserProfiles(
     documents?.map(({ ownerId }) => ownerId) ?? [],
