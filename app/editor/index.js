@@ -6,9 +6,11 @@ import ScreenContainer from "../../components/ScreenContainer";
 import ScreenHeader from "../../components/ScreenHeader";
 import { RESORT } from "../../functions/domain/resort";
 import { CATEGORY_HUES, SPACING } from "../../lib/designTokens";
-import { useOpenReportCount } from "../../lib/hooks/useOpenReportCount";
-import { usePendingPhotoCount } from "../../lib/hooks/usePendingPhotoCount";
-import { useSuspensionCount } from "../../lib/hooks/useSuspensionCount";
+import {
+  usePendingPhotos,
+  useReportGroups,
+  useSuspensions,
+} from "../../lib/hooks/useModerationData";
 
 const GUIDE_TILES = [
   {
@@ -67,9 +69,9 @@ const MODERATION_TILES = [
 ];
 
 export default function EditorHomeScreen() {
-  const photoCount = usePendingPhotoCount();
-  const reportCount = useOpenReportCount();
-  const suspensionCount = useSuspensionCount();
+  const photoCount = usePendingPhotos().data?.length;
+  const reportCount = useReportGroups().data?.length;
+  const suspensionCount = useSuspensions().data?.length;
   const areCountsKnown = photoCount !== undefined && reportCount !== undefined;
 
   const queues = [

@@ -7,7 +7,7 @@ import PillButton from "../../components/PillButton";
 import ScreenContainer from "../../components/ScreenContainer";
 import ScreenHeader from "../../components/ScreenHeader";
 import StickyBar from "../../components/StickyBar";
-import { usePendingPhotos } from "../../lib/hooks/usePendingPhotos";
+import { usePendingPhotos } from "../../lib/hooks/useModerationData";
 
 const STATUS_OPTIONS = [
   { value: "pending", label: "Waiting" },

@@ -4,6 +4,7 @@ import {
   subscribeToOpenReports,
   subscribeToSuspensions,
 } from "../api/moderation";
+import { subscribeToPendingPhotos } from "../api/photos";
 import { useServices } from "../contexts/ServicesContext";
 import { useSession } from "../contexts/SessionContext";
 import { groupReportsByTarget } from "../moderation/reportGroups";
@@ -20,6 +21,10 @@ function useEditorSubscription(name, subscribe) {
     (observer) => subscribe(firebase, observer),
     { isPersisted: false },
   );
+}
+
+export function usePendingPhotos() {
+  return useEditorSubscription("pendingPhotos", subscribeToPendingPhotos);
 }
 
 export function useReportGroups() {
