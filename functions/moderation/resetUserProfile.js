@@ -5,7 +5,7 @@ import { requireEditor } from "../common/callers.js";
 import { parseArguments } from "../common/parseArguments.js";
 import { idSchema } from "../domain/fieldSchemas.js";
 import { RESET_DISPLAY_NAME } from "../domain/reports.js";
-import { removeAvatar } from "../photos/removeAvatar.js";
+import { replaceAvatar } from "../photos/replaceAvatar.js";
 import { updateDocuments } from "../users/bulkWrites.js";
 import { requireTargetUser } from "./targetUser.js";
 
@@ -36,7 +36,7 @@ export const resetUserProfile = onCall(async (request) => {
   const { userId, fieldName } = parseArguments(argumentsSchema, request.data);
   await requireTargetUser(userId);
   if (fieldName === "avatar") {
-    await removeAvatar(userId);
+    await replaceAvatar(userId, null);
   } else {
     await resetDisplayName(userId);
   }

@@ -1,8 +1,8 @@
 import { onCall } from "firebase-functions/https";
 import { requireSignedInUser } from "../common/callers.js";
-import { removeAvatar } from "./removeAvatar.js";
+import { replaceAvatar } from "./replaceAvatar.js";
 
 export const deleteAvatar = onCall(async (request) => {
   const user = await requireSignedInUser(request);
-  await removeAvatar(user.id);
+  await replaceAvatar(user.id, null);
 });

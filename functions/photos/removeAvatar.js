@@ -1,5 +1,0 @@
-import { replaceAvatar } from "./replaceAvatar.js";
-
-export function removeAvatar(userId) {
-  return replaceAvatar(userId, null);
-}
