@@ -1,6 +1,7 @@
 import { FlatList, StyleSheet, View } from "react-native";
 import { buildMessageRows } from "../../lib/chat/messageRows";
 import { useSession } from "../../lib/contexts/SessionContext";
+import { formatCount } from "../../lib/countLabels";
 import { SHADOWS, SPACING } from "../../lib/designTokens";
 import { useMessageActions } from "../../lib/hooks/useMessageActions";
 import { useMessageListScroll } from "../../lib/hooks/useMessageListScroll";
@@ -54,9 +55,7 @@ export default function MessageList({ history, lastSentClientId, onEdit }) {
       />
       {unseenCount > 0 && (
         <PillButton
-          label={
-            unseenCount === 1 ? "1 new message" : `${unseenCount} new messages`
-          }
+          label={formatCount(unseenCount, "new message")}
           icon="arrow-down"
           size="small"
           onPress={scrollToNewest}

@@ -1,12 +1,13 @@
 import { StyleSheet } from "react-native";
 import { reviewPhotos } from "../../lib/api/photos";
 import { useServices } from "../../lib/contexts/ServicesContext";
+import { formatCount } from "../../lib/countLabels";
 import ServerActionButton from "../moderation/ServerActionButton";
 
 /** The Reject and Approve buttons for `photos`, for use in a row. `showsCount` adds the number to their labels. */
 export default function PhotoReviewButtons({ photos, showsCount = false }) {
   const { firebase } = useServices();
-  const countText = photos.length === 1 ? "1 photo" : `${photos.length} photos`;
+  const countText = formatCount(photos.length, "photo");
   const failureSubject = photos.length === 1 ? "the photo" : "every photo";
   const labelSuffix = showsCount ? ` ${photos.length}` : "";
 

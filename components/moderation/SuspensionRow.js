@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { liftSuspension } from "../../lib/api/moderation";
+import { formatDisplayName } from "../../lib/chat/displayNames";
 import { useServices } from "../../lib/contexts/ServicesContext";
 import { formatResortDateTime } from "../../lib/timeLabels";
 import AppText from "../AppText";
@@ -9,7 +10,7 @@ import ServerActionButton from "./ServerActionButton";
 
 function SuspensionRow({ suspension }) {
   const { firebase } = useServices();
-  const name = suspension.displayName ?? "Deleted user";
+  const name = formatDisplayName(suspension.displayName);
 
   return (
     <CompactRow
