@@ -26,3 +26,17 @@ export function formatStayRange({ stayStart, stayEnd }) {
   const isSameMonth = stayStart.slice(0, 7) === stayEnd.slice(0, 7);
   return `${formatCalendarDate(stayStart, isSameMonth ? "d" : "d MMM")} – ${endText}`;
 }
+
+function padToTwoDigits(number) {
+  return String(number).padStart(2, "0");
+}
+
+/** Formats whole seconds as "3:07", or from one hour as "1:03:07". */
+export function formatDuration(totalSeconds) {
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const secondsText = padToTwoDigits(totalSeconds % 60);
+  return hours > 0
+    ? `${hours}:${padToTwoDigits(minutes)}:${secondsText}`
+    : `${minutes}:${secondsText}`;
+}

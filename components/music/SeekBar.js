@@ -7,7 +7,7 @@ import {
 } from "../../lib/contexts/PlaybackContext";
 import { MIN_TOUCH_SIZE, SPACING } from "../../lib/designTokens";
 import { usePalette } from "../../lib/hooks/usePalette";
-import { formatPlaybackTime } from "../../lib/playback/playbackLabels";
+import { formatDuration } from "../../lib/timeLabels";
 import AppText from "../AppText";
 
 export default function SeekBar({ track, isDisabled }) {
@@ -46,7 +46,7 @@ export default function SeekBar({ track, isDisabled }) {
         tapToSeek
         accessibilityLabel="Track position"
         accessibilityValue={{
-          text: `${formatPlaybackTime(displayedSec)} of ${formatPlaybackTime(durationSec)}`,
+          text: `${formatDuration(displayedSec)} of ${formatDuration(durationSec)}`,
         }}
         disabled={isDisabled}
         step={1}
@@ -62,10 +62,10 @@ export default function SeekBar({ track, isDisabled }) {
       />
       <View style={styles.times}>
         <AppText variant="caption" color="secondaryText" style={styles.time}>
-          {formatPlaybackTime(displayedSec)}
+          {formatDuration(displayedSec)}
         </AppText>
         <AppText variant="caption" color="secondaryText" style={styles.time}>
-          {`−${formatPlaybackTime(durationSec - displayedSec)}`}
+          {`−${formatDuration(durationSec - displayedSec)}`}
         </AppText>
       </View>
     </View>

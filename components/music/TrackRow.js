@@ -4,10 +4,8 @@ import { useMusicPlayer } from "../../lib/contexts/PlaybackContext";
 import { SPACING } from "../../lib/designTokens";
 import { useStoreState } from "../../lib/hooks/useStoreState";
 import { useThemedStyles } from "../../lib/hooks/useThemedStyles";
-import {
-  BUFFERING_LABEL,
-  formatPlaybackTime,
-} from "../../lib/playback/playbackLabels";
+import { BUFFERING_LABEL } from "../../lib/playback/playbackLabels";
+import { formatDuration } from "../../lib/timeLabels";
 import AppIcon from "../AppIcon";
 import AppText from "../AppText";
 import SurfaceCard from "../SurfaceCard";
@@ -52,7 +50,7 @@ function TrackRow({ track }) {
         />
       )}
       <AppText variant="caption" color="secondaryText">
-        {formatPlaybackTime(track.durationSec)}
+        {formatDuration(track.durationSec)}
       </AppText>
     </SurfaceCard>
   );

@@ -2,11 +2,8 @@ import { useState } from "react";
 import { useToastMessage } from "../../lib/contexts/OverlayContext";
 import { getErrorMessage } from "../../lib/errorMessages";
 import { useCountdown } from "../../lib/hooks/useCountdown";
+import { formatDuration } from "../../lib/timeLabels";
 import PillButton from "../PillButton";
-
-function formatCountdown(totalSeconds) {
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, "0")}`;
-}
 
 /** Shows a countdown, and is disabled, until `resendAt`. */
 export default function ResendButton({ resendAt, onResend }) {
@@ -31,7 +28,7 @@ export default function ResendButton({ resendAt, onResend }) {
   if (remainingSeconds > 0) {
     return (
       <PillButton
-        label={`Send again in ${formatCountdown(remainingSeconds)}`}
+        label={`Send again in ${formatDuration(remainingSeconds)}`}
         variant="outline"
         isDisabled
       />

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import CompactRow from "../../../components/CompactRow";
 import OrderedListScreen from "../../../components/editor/OrderedListScreen";
-import { formatPlaybackTime } from "../../../lib/playback/playbackLabels";
+import { formatDuration } from "../../../lib/timeLabels";
 
 const EMPTY_NOTICE = {
   icon: "musical-notes",
@@ -20,7 +20,7 @@ export default function EditorTrackListScreen() {
       renderItem={({ item: track }) => (
         <CompactRow
           title={track.title}
-          subtitle={`${track.artist} · ${formatPlaybackTime(track.durationSec)}`}
+          subtitle={`${track.artist} · ${formatDuration(track.durationSec)}`}
           imageUrl={track.artworkUrl}
           fallbackIcon="musical-notes"
           onPress={() => router.navigate(`/editor/tracks/${track.id}`)}

@@ -1,4 +1,4 @@
-import { formatPlaybackTime } from "../../lib/playback/playbackLabels";
+import { formatDuration } from "../../lib/timeLabels";
 
 test.each([
   [0, "0:00"],
@@ -8,5 +8,5 @@ test.each([
   [3600, "1:00:00"],
   [3787, "1:03:07"],
 ])("formats %i seconds as %s", (totalSeconds, expectedText) => {
-  expect(formatPlaybackTime(totalSeconds)).toBe(expectedText);
+  expect(formatDuration(totalSeconds)).toBe(expectedText);
 });
