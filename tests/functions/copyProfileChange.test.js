@@ -11,6 +11,7 @@ import {
   readCollection,
   readDocument,
   updateDocument,
+  waitForDocument,
 } from "../support/database";
 import { createTestEvent, createTestUser } from "../support/testData";
 import { captureTriggerEvent } from "../support/triggerEvents";
@@ -73,11 +74,9 @@ test("copies allowContact to the user's attendance", async () => {
 
   await updateProfile({ allowContact: false });
 
-  await waitUntil(async () =>
-    expect(
-      await readDocument(`attendance/${event.id}_${ana.id}`),
-    ).toMatchObject({ allowContact: false }),
-  );
+  await waitForDocument(`attendance/${event.id}_${ana.id}`, {
+    allowContact: false,
+  });
 });
 
 test("keeps the current name when an older event is delivered late", async () => {

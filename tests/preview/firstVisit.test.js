@@ -8,11 +8,10 @@ import { addCalendarDays } from "../../functions/domain/calendarDate";
 import { DAY_MS } from "../../functions/domain/durations";
 import { getNightDate } from "../../functions/domain/resortTime";
 import { BACKEND_PORTS } from "../support/backendPorts";
-import { readCollection, readDocument } from "../support/database";
+import { readCollection, waitForDocument } from "../support/database";
 import { waitForSignInCode } from "../support/mailInbox";
 import { addTestCleanup } from "../support/testCleanup";
 import { createTestEmail, createTestEvent } from "../support/testData";
-import { waitUntil } from "../support/waitUntil";
 
 async function startPreviewPage() {
   const port = BACKEND_PORTS.preview;
@@ -82,11 +81,7 @@ test(
     await createAccount(page, createTestEmail());
 
     await page.getByRole("button", { name: "You're going" }).waitFor();
-    await waitUntil(async () =>
-      expect(await readDocument(`events/${event.id}`)).toMatchObject({
-        attendeeCount: 1,
-      }),
-    );
+    await waitForDocument(`events/${event.id}`, { attendeeCount: 1 });
     expect(await readCollection("users")).toMatchObject([profile]);
     expect(await page.pageErrors()).toEqual([]);
   },

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Share } from "react-native";
-import { readDocument, writeDocument } from "../support/database";
+import { createTestAttendance } from "../support/chatData";
+import { waitForDocument } from "../support/database";
 import { setSummerClock, waitForButtonLabels } from "../support/guideScreens";
 import { renderApp } from "../support/renderApp";
 import { buildSummerEvent } from "../support/summerEvents";
@@ -30,26 +31,12 @@ async function renderAsAttendee(eventFieldsList, location) {
   const user = await createTestUser();
   for (const eventFields of eventFieldsList) {
     const event = await createTestEvent({ ...eventFields, attendeeCount: 1 });
-    await writeDocument(`attendance/${event.id}_${user.id}`, {
-      userId: user.id,
-      eventId: event.id,
-      allowContact: false,
-      isListed: true,
-      createdAt: Date.now(),
-    });
+    await createTestAttendance(user, event);
   }
   return renderApp({ user, location });
 }
 
 describe("the attendance toggle", () => {
-  async function waitForStoredCount(eventId, attendeeCount) {
-    await waitUntil(async () =>
-      expect(await readDocument(`events/${eventId}`)).toMatchObject({
-        attendeeCount,
-      }),
-    );
-  }
-
   test("adds the user to the count", async () => {
     const event = await createTestEvent({ attendeeCount: 4 });
     await renderApp({
@@ -60,7 +47,7 @@ describe("the attendance toggle", () => {
     await pressButton("I'm going");
 
     expect(await screen.findByText("5 going")).toBeVisible();
-    await waitForStoredCount(event.id, 5);
+    await waitForDocument(`events/${event.id}`, { attendeeCount: 5 });
   });
 
   test.each([
@@ -72,7 +59,7 @@ describe("the attendance toggle", () => {
     await pressButton(buttonName);
 
     expect(await screen.findByText("0 going")).toBeVisible();
-    await waitForStoredCount("party", 0);
+    await waitForDocument("events/party", { attendeeCount: 0 });
   });
 });
 

@@ -1,11 +1,10 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { createTestAttendance, createTestAttendees } from "../support/chatData";
 import { selectSheetOption } from "../support/chatScreen";
-import { readDocument } from "../support/database";
+import { readDocument, waitForDocument } from "../support/database";
 import { renderApp } from "../support/renderApp";
 import { createTestEvent, createTestUser } from "../support/testData";
 import { pressButton } from "../support/userActions";
-import { waitUntil } from "../support/waitUntil";
 
 let event;
 
@@ -21,14 +20,6 @@ async function createAttendingUser(profileFields) {
   const user = await createTestUser(profileFields);
   await createTestAttendance(user, event);
   return user;
-}
-
-function waitForAttendance(user, expectedFields) {
-  return waitUntil(async () =>
-    expect(
-      await readDocument(`attendance/${event.id}_${user.id}`),
-    ).toMatchObject(expectedFields),
-  );
 }
 
 test("shows a guest the count and a sign-in prompt, and no names", async () => {
@@ -93,7 +84,9 @@ test("tells an attendee with contact off that they are hidden, and turns it on",
   expect(
     screen.getByRole("switch", { name: "Show me on this list" }),
   ).toBeChecked();
-  await waitForAttendance(user, { allowContact: true });
+  await waitForDocument(`attendance/${event.id}_${user.id}`, {
+    allowContact: true,
+  });
 });
 
 test("hides an attendee from this event's list without changing the count", async () => {
@@ -104,7 +97,9 @@ test("hides an attendee from this event's list without changing the count", asyn
     await screen.findByRole("switch", { name: "Show me on this list" }),
   );
 
-  await waitForAttendance(user, { isListed: false });
+  await waitForDocument(`attendance/${event.id}_${user.id}`, {
+    isListed: false,
+  });
   expect(await readDocument(`events/${event.id}`)).toMatchObject({
     attendeeCount: 3,
   });

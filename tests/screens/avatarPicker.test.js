@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { readDocument, updateDocument } from "../support/database";
+import { updateDocument, waitForDocument } from "../support/database";
 import {
   listDocumentUris,
   sendUploadRequest,
@@ -25,11 +25,7 @@ describe("the avatar picker", () => {
   }
 
   function waitForAvatarUrl(expectedUrl) {
-    return waitUntil(async () =>
-      expect(await readDocument(`users/${user.id}`)).toMatchObject({
-        avatarUrl: expectedUrl,
-      }),
-    );
+    return waitForDocument(`users/${user.id}`, { avatarUrl: expectedUrl });
   }
 
   test("queues a photo offline and saves it on reconnecting", async () => {

@@ -3,8 +3,8 @@ import { screen, userEvent, within } from "@testing-library/react-native";
 import { getFirestore } from "firebase-admin/firestore";
 import { signOut } from "firebase/auth";
 import {
-  readDocument,
   updateDocument,
+  waitForDocument,
   writeDocument,
 } from "../support/database";
 import { renderApp } from "../support/renderApp";
@@ -24,14 +24,6 @@ async function attendEventOffline() {
   await pressButton("I'm going");
   await screen.findByRole("button", { name: "You're going" });
   return { app, user, event };
-}
-
-function waitForStoredCount(event, attendeeCount) {
-  return waitUntil(async () =>
-    expect(await readDocument(`events/${event.id}`)).toMatchObject({
-      attendeeCount,
-    }),
-  );
 }
 
 async function getAccountStorageKeys(user) {
@@ -109,7 +101,7 @@ describe("attendance set offline", () => {
 
     await app.reconnect();
 
-    await waitForStoredCount(event, 8);
+    await waitForDocument(`events/${event.id}`, { attendeeCount: 8 });
     await waitUntil(() =>
       expect(screen.getByTestId("attendee-count")).toHaveTextContent("8 going"),
     );
@@ -124,7 +116,7 @@ describe("attendance set offline", () => {
 
     await app.reconnect();
 
-    await waitForStoredCount(event, 8);
+    await waitForDocument(`events/${event.id}`, { attendeeCount: 8 });
   });
 
   test("tells the user why it was refused", async () => {
@@ -147,7 +139,7 @@ describe("attendance set offline", () => {
 
     await userEvent.press(dialog.getByRole("button", { name: "Try again" }));
 
-    await waitForStoredCount(event, 8);
+    await waitForDocument(`events/${event.id}`, { attendeeCount: 8 });
   });
 });
 

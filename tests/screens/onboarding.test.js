@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { readDocument } from "../support/database";
+import { waitForDocument } from "../support/database";
 import { selectPickerValue } from "../support/dateTimePicker";
 import { renderApp } from "../support/renderApp";
 import { createTestEvent, createTestUser } from "../support/testData";
@@ -154,11 +154,7 @@ describe("the stay form", () => {
     await pressButton("Save dates");
 
     await screen.findByText("9 – 20 Jul");
-    await waitFor(async () =>
-      expect(await readDocument(`users/${user.id}`)).toMatchObject({
-        stayEnd: "2099-07-20",
-      }),
-    );
+    await waitForDocument(`users/${user.id}`, { stayEnd: "2099-07-20" });
   });
 
   test("asks before it discards changed dates", async () => {

@@ -3,7 +3,11 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { signOutOnScreen } from "../support/accountActions";
 import { sendRoomMessage } from "../support/chatData";
-import { readCollection, readDocument } from "../support/database";
+import {
+  readCollection,
+  readDocument,
+  waitForDocument,
+} from "../support/database";
 import { renderApp } from "../support/renderApp";
 import { createTestUser } from "../support/testData";
 import { pressButton } from "../support/userActions";
@@ -29,14 +33,6 @@ async function submitName(displayName) {
   await pressButton("Save name");
 }
 
-function waitForStoredProfile(user, expectedFields) {
-  return waitFor(async () =>
-    expect(await readDocument(`users/${user.id}`)).toMatchObject(
-      expectedFields,
-    ),
-  );
-}
-
 async function readPhoneStorage() {
   return JSON.stringify(
     await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
@@ -48,7 +44,7 @@ test("saves a new display name", async () => {
 
   await submitName("  Maria  ");
 
-  await waitForStoredProfile(user, { displayName: "Maria" });
+  await waitForDocument(`users/${user.id}`, { displayName: "Maria" });
 });
 
 test("shows an error for a one-character name", async () => {
@@ -70,7 +66,7 @@ test("shows an offline change of the contact switch at once, and saves it on rec
     screen.getByRole("switch", { name: "Allow attendees to contact me" }),
   ).toBeChecked();
   await app.reconnect();
-  await waitForStoredProfile(user, { allowContact: true });
+  await waitForDocument(`users/${user.id}`, { allowContact: true });
 });
 
 test("keeps a guest's dark appearance across a restart", async () => {
@@ -121,7 +117,7 @@ describe("signing out", () => {
     await screen.findByText("You'll lose what hasn't been sent yet: 1 change.");
     await pressButton("Cancel");
     await app.reconnect();
-    await waitForStoredProfile(user, { allowContact: true });
+    await waitForDocument(`users/${user.id}`, { allowContact: true });
   });
 });
 

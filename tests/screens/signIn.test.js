@@ -12,8 +12,8 @@ import {
 } from "../support/accountActions";
 import {
   readCollection,
-  readDocument,
   updateDocument,
+  waitForDocument,
 } from "../support/database";
 import { waitForSignInCode } from "../support/mailInbox";
 import { renderApp } from "../support/renderApp";
@@ -200,9 +200,7 @@ test("replaces a returning user's past stay with the guest's", async () => {
 
   await signInWithCode(user.email);
 
-  await waitFor(async () =>
-    expect(await readDocument(`users/${user.id}`)).toMatchObject(GUEST_STAY),
-  );
+  await waitForDocument(`users/${user.id}`, GUEST_STAY);
 });
 
 test("refuses a used code after a sign-out on the same phone", async () => {

@@ -1,6 +1,7 @@
 import { getFirestore } from "firebase-admin/firestore";
 import { convertInstants } from "../../dev/backend/convertInstants";
 import { convertSnapshot } from "../../functions/common/documents";
+import { waitUntil } from "./waitUntil";
 
 // CANCELLED and UNKNOWN: the emulator's answers to a write that coincides with the end of a listener's stream.
 const STREAM_CLOSURE_CODES = [1, 2];
@@ -22,6 +23,12 @@ export async function readDocument(path) {
 export async function readCollection(path) {
   const snapshot = await getFirestore().collection(path).get();
   return snapshot.docs.map(convertSnapshot);
+}
+
+export function waitForDocument(path, expectedFields) {
+  return waitUntil(async () =>
+    expect(await readDocument(path)).toMatchObject(expectedFields),
+  );
 }
 
 /** Replaces the document at `path`. A number in a field named `…At` or `…Until` is stored as a timestamp. */
