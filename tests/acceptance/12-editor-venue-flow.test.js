@@ -1,13 +1,15 @@
 import { screen } from "@testing-library/react-native";
 import {
-  enterFieldTexts,
-  pressButtons,
   renderEditorApp,
-  selectChoice,
-  waitForPathname,
   waitForStoredContent,
 } from "../support/editorScreens";
 import { openTab, selectFilterChip } from "../support/guideScreens";
+import { waitForPathname } from "../support/renderApp";
+import {
+  enterFieldTexts,
+  pressButtons,
+  selectChoice,
+} from "../support/userActions";
 
 test("a beach that an editor creates is listed under Beach, and its pin is at its coordinates", async () => {
   const app = await renderEditorApp("/more");

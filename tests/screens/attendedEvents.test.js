@@ -3,11 +3,10 @@ import { Share } from "react-native";
 import { createTestAttendance } from "../support/chatData";
 import { waitForDocument } from "../support/database";
 import { setSummerClock, waitForButtonLabels } from "../support/guideScreens";
-import { renderApp } from "../support/renderApp";
+import { renderApp, waitForPathname } from "../support/renderApp";
 import { buildSummerEvent } from "../support/summerEvents";
 import { createTestEvent, createTestUser } from "../support/testData";
 import { pressButton } from "../support/userActions";
-import { waitUntil } from "../support/waitUntil";
 
 const ATTENDED_EVENTS_PATH = "/events?scope=attended";
 const PARTY_FIELDS = buildSummerEvent(
@@ -145,6 +144,6 @@ describe("the attended events", () => {
 
     await pressButton("Sign in");
 
-    await waitUntil(() => expect(app.getPathname()).toBe("/sign-in"));
+    await waitForPathname(app, "/sign-in");
   });
 });

@@ -6,7 +6,6 @@ import * as accountApi from "../../lib/api/account";
 import { buildOutboxKey, SETTINGS_KEY } from "../../lib/offline/storageKeys";
 import { readStoredValue } from "../../lib/offline/storedValues";
 import { signOutOnScreen } from "../support/accountActions";
-import { pressDialogButton } from "../support/editorScreens";
 import {
   listCacheUris,
   listDocumentUris,
@@ -18,7 +17,7 @@ import {
 } from "../support/photoScreens";
 import { renderApp } from "../support/renderApp";
 import { createTestUser } from "../support/testData";
-import { pressButton } from "../support/userActions";
+import { pressButton, pressDialogButton } from "../support/userActions";
 import { waitUntil } from "../support/waitUntil";
 
 let user;

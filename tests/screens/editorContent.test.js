@@ -3,21 +3,22 @@ import { HOUR_MS } from "../../functions/domain/durations";
 import { readCollection, updateDocument } from "../support/database";
 import { selectPickerValue } from "../support/dateTimePicker";
 import {
-  enterFieldTexts,
-  pressButtons,
-  pressDialogButton,
   renderEditorApp,
-  selectChoice,
-  waitForPathname,
   waitForStoredContent,
 } from "../support/editorScreens";
 import {
   createReportableMessage,
   reportMessageAs,
 } from "../support/moderationData";
-import { renderApp } from "../support/renderApp";
+import { renderApp, waitForPathname } from "../support/renderApp";
 import { createTestContent, createTestUser } from "../support/testData";
 import { createTestPhoto } from "../support/testPhotos";
+import {
+  enterFieldTexts,
+  pressButtons,
+  pressDialogButton,
+  selectChoice,
+} from "../support/userActions";
 
 async function enterTaxiNumber() {
   const app = await renderEditorApp("/editor/useful-numbers");

@@ -1,17 +1,19 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { selectPickerValue } from "../support/dateTimePicker";
 import {
-  enterFieldTexts,
-  pressButtons,
-  pressDialogButton,
   renderEditorApp,
-  selectChoice,
-  waitForPathname,
   waitForStoredContent,
 } from "../support/editorScreens";
 import { startEventSyncClient } from "../support/eventSyncClient";
 import { enterSearchQuery, selectFilterChip } from "../support/guideScreens";
+import { waitForPathname } from "../support/renderApp";
 import { createTestEvent, createTestVenue } from "../support/testData";
+import {
+  enterFieldTexts,
+  pressButtons,
+  pressDialogButton,
+  selectChoice,
+} from "../support/userActions";
 import { waitUntil } from "../support/waitUntil";
 
 function createFoamParty(date, overrides) {

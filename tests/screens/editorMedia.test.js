@@ -3,13 +3,12 @@ import { createAudioPlayer } from "expo-audio";
 import { loadMediaUrl } from "../../lib/playback/mediaLoading";
 import { readCollection } from "../support/database";
 import {
-  enterFieldTexts,
-  pressButtons,
   renderEditorApp,
   waitForStoredContent,
 } from "../support/editorScreens";
 import { FakeSharedObject } from "../support/nativeMedia/FakeSharedObject";
 import { createTestContent } from "../support/testData";
+import { enterFieldTexts, pressButtons } from "../support/userActions";
 
 const UNPLAYABLE_MESSAGE =
   "This address doesn't play. Link to the file itself, not to a web page.";

@@ -2,9 +2,6 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { TextInput } from "react-native";
 import { readCollection } from "../support/database";
 import {
-  enterFieldTexts,
-  pressButtons,
-  pressDialogButton,
   renderEditorApp,
   waitForStoredContent,
 } from "../support/editorScreens";
@@ -12,6 +9,11 @@ import { setPickedImage } from "../support/mocks/expo-image-picker";
 import { setLocationState } from "../support/mocks/expo-location";
 import { createTestEvent, createTestVenue } from "../support/testData";
 import { createJpeg } from "../support/testImages";
+import {
+  enterFieldTexts,
+  pressButtons,
+  pressDialogButton,
+} from "../support/userActions";
 
 async function openVenueForm(overrides) {
   const venue = await createTestVenue({

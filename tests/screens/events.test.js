@@ -7,11 +7,10 @@ import {
   setSummerClock,
   waitForButtonLabels,
 } from "../support/guideScreens";
-import { renderApp } from "../support/renderApp";
+import { renderApp, waitForPathname } from "../support/renderApp";
 import { buildSummerEvent } from "../support/summerEvents";
 import { createTestEvent, createTestVenue } from "../support/testData";
 import { pressButton } from "../support/userActions";
-import { waitUntil } from "../support/waitUntil";
 
 const JULY_STAY_SETTINGS = {
   guestStay: { stayStart: "2027-07-08", stayEnd: "2027-07-12" },
@@ -135,7 +134,7 @@ describe("the Events list", () => {
 
       await pressButton(buttonName);
 
-      await waitUntil(() => expect(app.getPathname()).toBe("/stay"));
+      await waitForPathname(app, "/stay");
     },
   );
 
@@ -226,7 +225,7 @@ describe("Event detail", () => {
 
     await pressButton("Show on map");
 
-    await waitUntil(() => expect(app.getPathname()).toBe("/map"));
+    await waitForPathname(app, "/map");
     expect(await screen.findByText("Zenith")).toBeVisible();
   });
 
@@ -262,7 +261,7 @@ describe("Event detail", () => {
 
     await pressButton("See what's on");
 
-    await waitUntil(() => expect(app.getPathname()).toBe("/events"));
+    await waitForPathname(app, "/events");
   });
 
   test("does not report an uncached event as deleted while offline", async () => {

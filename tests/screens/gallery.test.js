@@ -10,21 +10,20 @@ import {
   updateDocument,
   writeDocument,
 } from "../support/database";
-import { pressDialogButton, waitForPathname } from "../support/editorScreens";
 import {
   listImageKeys,
   listImages,
   submitPhotoFromOtherPhone,
   waitForPhotoLabels,
 } from "../support/photoScreens";
-import { renderApp } from "../support/renderApp";
+import { renderApp, waitForPathname } from "../support/renderApp";
 import { createTestUser } from "../support/testData";
 import {
   createNumberedPhotos,
   createTestPhoto,
   listUserKeys,
 } from "../support/testPhotos";
-import { pressButton } from "../support/userActions";
+import { pressButton, pressDialogButton } from "../support/userActions";
 import { waitUntil } from "../support/waitUntil";
 
 let user;

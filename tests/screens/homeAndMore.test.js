@@ -3,7 +3,7 @@ import { openURL } from "expo-linking";
 import { ScrollView } from "react-native";
 import { getAppSetting } from "../../lib/appSettings";
 import { pressLink, setSummerClock } from "../support/guideScreens";
-import { renderApp } from "../support/renderApp";
+import { renderApp, waitForPathname } from "../support/renderApp";
 import { buildSummerEvent } from "../support/summerEvents";
 import {
   createTestEvent,
@@ -144,7 +144,7 @@ describe("More", () => {
 
     for (const [rowTitle, expectedPath] of Object.entries(PATHS_BY_ROW_TITLE)) {
       await pressButton(rowTitle);
-      await waitUntil(() => expect(app.getPathname()).toBe(expectedPath));
+      await waitForPathname(app, expectedPath);
       await pressButton("Back");
     }
   });

@@ -5,7 +5,7 @@ import {
   getWatcherCount,
   setLocationState,
 } from "../support/mocks/expo-location";
-import { renderApp } from "../support/renderApp";
+import { renderApp, waitForPathname } from "../support/renderApp";
 import { createTestEvent, createTestVenue } from "../support/testData";
 import { pressButton } from "../support/userActions";
 import { waitUntil } from "../support/waitUntil";
@@ -207,7 +207,7 @@ describe("the accommodation pin", () => {
 
       await pressButton(buttonName);
 
-      await waitUntil(() => expect(app.getPathname()).toBe("/"));
+      await waitForPathname(app, "/");
     },
   );
 

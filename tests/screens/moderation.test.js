@@ -12,7 +12,6 @@ import {
   readDocument,
   writeDocument,
 } from "../support/database";
-import { pressDialogButton } from "../support/editorScreens";
 import {
   createReportableMessage,
   reportMessageByNewUsers,
@@ -21,7 +20,7 @@ import { renderApp } from "../support/renderApp";
 import { addTestCleanup } from "../support/testCleanup";
 import { createTestUser } from "../support/testData";
 import { createTestPhoto } from "../support/testPhotos";
-import { pressButton } from "../support/userActions";
+import { pressButton, pressDialogButton } from "../support/userActions";
 import { waitUntil } from "../support/waitUntil";
 
 let editor;

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { waitForDocument } from "../support/database";
 import { selectPickerValue } from "../support/dateTimePicker";
-import { renderApp } from "../support/renderApp";
+import { renderApp, waitForPathname } from "../support/renderApp";
 import { createTestEvent, createTestUser } from "../support/testData";
 import { pressButton } from "../support/userActions";
 
@@ -41,7 +41,7 @@ describe("onboarding", () => {
 
     await pressButton("Continue as a guest");
 
-    await waitFor(() => expect(app.getPathname()).toBe(location));
+    await waitForPathname(app, location);
   });
 
   test("accepts an empty form", async () => {

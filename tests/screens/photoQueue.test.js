@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { readDocument } from "../support/database";
-import { pressDialogButton, selectChoice } from "../support/editorScreens";
 import {
   listPhotoLabels,
   submitPhotoFromOtherPhone,
@@ -13,7 +12,11 @@ import {
   createTestPhoto,
   downloadMedia,
 } from "../support/testPhotos";
-import { pressButton } from "../support/userActions";
+import {
+  pressButton,
+  pressDialogButton,
+  selectChoice,
+} from "../support/userActions";
 import { waitUntil } from "../support/waitUntil";
 
 let user;

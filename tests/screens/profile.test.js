@@ -8,7 +8,7 @@ import {
   readDocument,
   waitForDocument,
 } from "../support/database";
-import { renderApp } from "../support/renderApp";
+import { renderApp, waitForPathname } from "../support/renderApp";
 import { createTestUser } from "../support/testData";
 import { pressButton } from "../support/userActions";
 
@@ -148,7 +148,7 @@ describe("deleting the account", () => {
 
     await confirmDeletion();
 
-    await waitFor(() => expect(app.getPathname()).toBe("/"));
+    await waitForPathname(app, "/");
     const personalDataPattern = new RegExp(
       `Zenobia|2099-07|Olive Studios|${user.id}`,
     );

@@ -15,7 +15,7 @@ import {
   simulateTokenIssue,
 } from "../support/mocks/expo-notifications";
 import { waitForPushes } from "../support/pushInbox";
-import { renderApp } from "../support/renderApp";
+import { renderApp, waitForPathname } from "../support/renderApp";
 import { createTestEvent, createTestUser } from "../support/testData";
 import { pressButton } from "../support/userActions";
 
@@ -172,13 +172,11 @@ describe("routing", () => {
   test("a tap that launches the app opens the conversation once, above Home", async () => {
     simulateNotificationTap({ type: "direct-message", conversationId });
     const app = await renderApp({ user: ana });
-    await waitFor(() =>
-      expect(app.getPathname()).toBe(`/conversations/${conversationId}`),
-    );
+    await waitForPathname(app, `/conversations/${conversationId}`);
 
     await app.goBack();
 
-    await waitFor(() => expect(app.getPathname()).toBe("/"));
+    await waitForPathname(app, "/");
     expect(notificationSystem.lastResponse).toBeNull();
   });
 
@@ -197,7 +195,7 @@ describe("routing", () => {
 
       await act(() => pushGateway.emitTap(data));
 
-      await waitFor(() => expect(app.getPathname()).toBe(expectedPathname));
+      await waitForPathname(app, expectedPathname);
     },
   );
 

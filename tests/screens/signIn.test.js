@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { getFirestore } from "firebase-admin/firestore";
 import { MINUTE_MS } from "../../functions/domain/durations";
 import {
@@ -16,7 +16,7 @@ import {
   waitForDocument,
 } from "../support/database";
 import { waitForSignInCode } from "../support/mailInbox";
-import { renderApp } from "../support/renderApp";
+import { renderApp, waitForPathname } from "../support/renderApp";
 import { advanceClock } from "../support/testClock";
 import { createTestEmail, createTestUser } from "../support/testData";
 import { getIncorrectCode } from "../support/testSignIn";
@@ -188,7 +188,7 @@ test("returns to the tab that prompted sign-in", async () => {
 
   await signInWithCode(user.email);
 
-  await waitFor(() => expect(app.getPathname()).toBe("/chat"));
+  await waitForPathname(app, "/chat");
 });
 
 test("replaces a returning user's past stay with the guest's", async () => {

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import {
   requestMailFromOtherPhone,
   requestMailOnScreen,
@@ -7,7 +7,7 @@ import {
 } from "../support/accountActions";
 import { readCollection } from "../support/database";
 import { emitIncomingUrl } from "../support/mocks/expo-linking";
-import { renderApp } from "../support/renderApp";
+import { renderApp, waitForPathname } from "../support/renderApp";
 import {
   createTestEmail,
   createTestEvent,
@@ -42,7 +42,7 @@ test("completes the action when the link opens over the code step", async () => 
     await screen.findByRole("button", { name: "You're going" }),
   ).toBeOnTheScreen();
   await app.goBack();
-  await waitFor(() => expect(app.getPathname()).toBe("/"));
+  await waitForPathname(app, "/");
 });
 
 test("completes the action when the link starts the app", async () => {
@@ -67,7 +67,7 @@ test.each([
 
     await openDeepLink(mail);
 
-    await waitFor(() => expect(app.getPathname()).toBe("/"));
+    await waitForPathname(app, "/");
     expect(await readCollection("attendance")).toEqual([]);
   },
 );

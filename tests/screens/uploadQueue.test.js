@@ -7,7 +7,6 @@ import { deletePhoto } from "../../lib/api/photos";
 import * as uploadApi from "../../lib/api/uploads";
 import { submitMessage } from "../support/chatScreen";
 import { readCollection, writeDocument } from "../support/database";
-import { pressDialogButton } from "../support/editorScreens";
 import {
   clearCacheDirectory,
   listDocumentUris,
@@ -22,7 +21,7 @@ import {
 import { renderApp } from "../support/renderApp";
 import { createTestUser } from "../support/testData";
 import { listUserKeys } from "../support/testPhotos";
-import { pressButton } from "../support/userActions";
+import { pressButton, pressDialogButton } from "../support/userActions";
 import { waitUntil } from "../support/waitUntil";
 
 let user;

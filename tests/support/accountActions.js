@@ -1,9 +1,9 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { requestSignInCode } from "../../lib/api/signIn";
 import { waitForMailMessage } from "./mailInbox";
 import { createTestClient } from "./testClient";
 import { parseSignInMail } from "./testSignIn";
-import { pressButton } from "./userActions";
+import { pressButton, pressDialogButton } from "./userActions";
 
 export async function submitEmail(email) {
   await fireEvent.changeText(
@@ -56,10 +56,6 @@ export async function submitNewProfile(displayName) {
 export async function signOutOnScreen(app) {
   await app.navigate("/profile");
   await pressButton("Sign out");
-  await fireEvent.press(
-    within(await screen.findByTestId("confirm-dialog")).getByRole("button", {
-      name: "Sign out",
-    }),
-  );
+  await pressDialogButton("Sign out");
   await screen.findByRole("button", { name: "Sign in" });
 }

@@ -105,3 +105,7 @@ export async function renderApp({
     },
   };
 }
+
+export function waitForPathname(app, expectedPathname) {
+  return waitUntil(() => expect(app.getPathname()).toBe(expectedPathname));
+}
