@@ -113,17 +113,25 @@ describe("reportMessage", () => {
     ).rejects.toMatchObject(expectedError);
   });
 
-  test("accepts a suspended user's report of a direct message, but not of a room message", async () => {
+  test("accepts a suspended user's report of a direct message", async () => {
     const reporter = await createTestUser({
       suspendedUntil: Date.now() + 3_600_000,
     });
 
     await reportMessageAs(reporter, await createDirectMessage(reporter));
 
+    expect(await readReportStatuses()).toEqual(["open"]);
+  });
+
+  test("refuses a suspended user's report of a room message", async () => {
+    const reporter = await createTestUser({
+      suspendedUntil: Date.now() + 3_600_000,
+    });
+
     await expect(reportMessageAs(reporter, message)).rejects.toMatchObject({
       details: { reason: "suspended" },
     });
-    expect(await readReportStatuses()).toEqual(["open"]);
+    expect(await readReportStatuses()).toEqual([]);
   });
 
   test("refuses the 31st report within an hour", async () => {

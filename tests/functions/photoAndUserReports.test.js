@@ -178,9 +178,9 @@ describe("resetUserProfile", () => {
   });
 });
 
-test("getUserProfiles returns no private field and omits deleted accounts", async () => {
+test("getUserProfiles returns no private field", async () => {
   const result = await callHandler(getUserProfiles, editor, {
-    userIds: [owner.id, "deleted", owner.id],
+    userIds: [owner.id],
   });
 
   expect(result.profiles).toEqual([
@@ -192,4 +192,12 @@ test("getUserProfiles returns no private field and omits deleted accounts", asyn
       suspendedUntil: null,
     },
   ]);
+});
+
+test("getUserProfiles returns each existing account once", async () => {
+  const result = await callHandler(getUserProfiles, editor, {
+    userIds: [owner.id, "deleted", owner.id],
+  });
+
+  expect(result.profiles).toMatchObject([{ userId: owner.id }]);
 });

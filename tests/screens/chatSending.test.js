@@ -213,17 +213,27 @@ describe("refusals", () => {
     expect(screen.queryByText("Hello")).toBeNull();
   });
 
-  test("keeps a first message in the inbox while it waits, and reports its refusal there", async () => {
-    await createTestBlock(ben, ana);
+  async function queueFirstMessage() {
     const app = await renderApp({ user: ana, location: "/chat" });
     await screen.findByText("No direct messages yet");
     await app.disconnect();
     await app.navigate(`/conversations/${conversationId}?displayName=Ben`);
     await submitMessage("Hello");
     await app.goBack();
+    return app;
+  }
+
+  test("keeps a first message in the inbox while it waits", async () => {
+    await queueFirstMessage();
+
     expect(
       await screen.findByRole("button", { name: "Ben" }),
     ).toHaveTextContent(/Sending: Hello/);
+  });
+
+  test("reports a first message's refusal in the inbox", async () => {
+    await createTestBlock(ben, ana);
+    const app = await queueFirstMessage();
 
     await app.reconnect();
 

@@ -170,23 +170,35 @@ describe("the event form", () => {
 });
 
 describe("the event list", () => {
-  test("filters by upcoming, weekly and past, and by search", async () => {
-    await createFoamParty("2038-07-09", { seriesId: "fridays" });
-    await createFoamParty("2038-07-16", { seriesId: "fridays" });
-    await createFoamParty("2038-07-10", { title: "Karaoke" });
-    await createTestEvent({
-      title: "Opening party",
-      startsAt: Date.now() - 86_400_000,
+  describe("with single, weekly and past events", () => {
+    beforeEach(async () => {
+      await createFoamParty("2038-07-09", { seriesId: "fridays" });
+      await createFoamParty("2038-07-16", { seriesId: "fridays" });
+      await createFoamParty("2038-07-10", { title: "Karaoke" });
+      await createTestEvent({
+        title: "Opening party",
+        startsAt: Date.now() - 86_400_000,
+      });
+      await renderEditorApp("/editor/events");
     });
-    await renderEditorApp("/editor/events");
 
-    await enterSearchQuery("karaoke");
-    await waitForEventRows(["Karaoke, Sat 10 Jul, 23:00"]);
-    await enterSearchQuery("");
-    await selectFilterChip("Weekly");
-    await waitForEventRows(["Foam party, Fri 9 Jul, 23:00"]);
-    await selectFilterChip("Past");
-    await waitForEventRows([expect.stringMatching(/^Opening party/)]);
+    test("filters by search", async () => {
+      await enterSearchQuery("karaoke");
+
+      await waitForEventRows(["Karaoke, Sat 10 Jul, 23:00"]);
+    });
+
+    test("lists the next event of each series under Weekly", async () => {
+      await selectFilterChip("Weekly");
+
+      await waitForEventRows(["Foam party, Fri 9 Jul, 23:00"]);
+    });
+
+    test("lists the ended events under Past", async () => {
+      await selectFilterChip("Past");
+
+      await waitForEventRows([expect.stringMatching(/^Opening party/)]);
+    });
   });
 
   test("cancels an event and all that follow with a reason", async () => {
@@ -238,11 +250,17 @@ describe("the event list", () => {
 });
 
 describe("a weekly series", () => {
-  test("previews its dates, and is stored once when the first response is lost", async () => {
-    const app = await renderEditorApp("/editor/events");
+  test("previews its dates", async () => {
+    await renderEditorApp("/editor/events");
     await enterFridaySeries();
+
     expect(screen.getByText("Creates 22 events")).toBeOnTheScreen();
     expect(screen.getByText("2, 9, 16, 23, 30")).toBeOnTheScreen();
+  });
+
+  test("is stored once when the first response is lost", async () => {
+    const app = await renderEditorApp("/editor/events");
+    await enterFridaySeries();
 
     const responseDropped = app.dropNextResponse("saveEventSeries");
     await pressButtons("Save");

@@ -151,9 +151,11 @@ describe("the gallery", () => {
   });
 });
 
-test("Home shows the latest six photos, and the viewer continues past them", async () => {
+test("Home shows the latest six photos", async () => {
   await createNumberedPhotos(8);
+
   await renderApp();
+
   await waitForPhotoLabels([
     "Photo: 1",
     "Photo: 2",
@@ -162,6 +164,11 @@ test("Home shows the latest six photos, and the viewer continues past them", asy
     "Photo: 5",
     "Photo: 6",
   ]);
+});
+
+test("the viewer continues past Home's six photos", async () => {
+  await createNumberedPhotos(8);
+  await renderApp();
 
   await pressButton("Photo: 6");
 
@@ -176,7 +183,16 @@ test("a link opens a photo that is older than the first page", async () => {
   expect(await findViewedPhoto("25")).toBeOnTheScreen();
 });
 
-test("My photos lists only the user's photos, and deleting one offline removes it at once", async () => {
+test("My photos lists only the user's photos", async () => {
+  await createNumberedPhotos(1);
+  await createTestPhoto({ ownerId: user.id, caption: "Own" });
+
+  await renderApp({ user, location: "/profile/photos" });
+
+  await waitForPhotoLabels(["Photo: Own"]);
+});
+
+test("deleting a photo offline removes it from My photos at once", async () => {
   await createNumberedPhotos(1);
   await submitPhotoFromOtherPhone(user, { caption: "Own", status: "approved" });
   const app = await renderViewer("Own", { location: "/profile/photos" });

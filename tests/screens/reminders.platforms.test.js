@@ -94,7 +94,7 @@ async function changeEventWhileClosed(app, fields) {
   return remindersWhileClosed;
 }
 
-test("schedules a reminder on attending offline, and cancels it on withdrawing", async () => {
+async function attendEventOffline() {
   Object.assign(notificationSystem, {
     isPermissionGranted: false,
     shouldGrantPermission: true,
@@ -102,9 +102,19 @@ test("schedules a reminder on attending offline, and cancels it on withdrawing",
   const app = await renderApp({ user, location: `/events/${event.id}` });
   await screen.findAllByText("Blue Bar");
   await app.disconnect();
-
   await pressButton("I'm going");
+}
+
+test("schedules a reminder on attending offline", async () => {
+  await attendEventOffline();
+
   await waitForReminders([ORIGINAL_REMINDER]);
+});
+
+test("cancels the reminder on withdrawing offline", async () => {
+  await attendEventOffline();
+  await waitForReminders([ORIGINAL_REMINDER]);
+
   await pressButton("You're going");
 
   await waitForReminders([]);
@@ -160,11 +170,18 @@ test("keeps the reminder of a queued attendance when the cached events are lost"
   expect(listScheduledReminders()).toEqual([ORIGINAL_REMINDER]);
 });
 
-test("keeps one reminder, at 20:00, when the event moves to 21:00, and none once it is cancelled", async () => {
+test("keeps one reminder, at 20:00, when the event moves to 21:00", async () => {
   await renderAsAttendee();
 
   await updateEvent(MOVED_FIELDS);
   await waitForReminders([MOVED_REMINDER]);
+});
+
+test("cancels the reminder of a moved event that is then cancelled", async () => {
+  await renderAsAttendee();
+  await updateEvent(MOVED_FIELDS);
+  await waitForReminders([MOVED_REMINDER]);
+
   await updateEvent({ status: "cancelled" });
 
   await waitForReminders([]);

@@ -78,7 +78,18 @@ beforeEach(async () => {
 });
 
 describe("a queued photo", () => {
-  test("shows its progress, and does not delay a chat message", async () => {
+  test("shows its progress", async () => {
+    await renderGallery();
+    const resumeTransfer = pauseNextTransfer();
+
+    await uploadLibraryPhoto();
+
+    await waitForPhotoLabels(["Photo, Uploading 50%"]);
+    resumeTransfer();
+    await waitForStoredPhoto();
+  });
+
+  test("does not delay a chat message", async () => {
     const app = await renderGallery();
     const resumeTransfer = pauseNextTransfer();
     await uploadLibraryPhoto();
