@@ -1,9 +1,8 @@
 import { StyleSheet, View } from "react-native";
+import { formatBadgeCount } from "../lib/countLabels";
 import { RADII } from "../lib/designTokens";
 import { useThemedStyles } from "../lib/hooks/useThemedStyles";
 import AppText from "./AppText";
-
-const MAX_DISPLAYED_COUNT = 99;
 
 /** Renders nothing when `count` is 0 or unknown. */
 export default function CountBadge({ count, style }) {
@@ -20,7 +19,7 @@ export default function CountBadge({ count, style }) {
         align="center"
         maxFontSizeMultiplier={1.3}
       >
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </AppText>
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AppIcon from "../../components/AppIcon";
 import MiniPlayer from "../../components/music/MiniPlayer";
+import { formatBadgeCount } from "../../lib/countLabels";
 import { FONT_FAMILIES, SPACING, TEXT_VARIANTS } from "../../lib/designTokens";
 import { useNeedsOnboarding } from "../../lib/hooks/useNeedsOnboarding";
 import { usePalette } from "../../lib/hooks/usePalette";
@@ -25,7 +26,7 @@ function buildTabOptions({ name, title, icon }, unreadCount) {
     tabBarButtonTestID: `tab-${name}`,
     tabBarAccessibilityLabel:
       unreadCount > 0 ? `${title}, ${unreadCount} unread` : title,
-    tabBarBadge: unreadCount > 0 ? unreadCount : undefined,
+    tabBarBadge: unreadCount > 0 ? formatBadgeCount(unreadCount) : undefined,
     tabBarIcon: ({ focused, color }) => (
       <AppIcon
         name={focused ? icon : `${icon}-outline`}
@@ -101,9 +102,20 @@ function createStyles(palette) {
     },
     // The navigator's default fontWeight would make Android replace the font.
     label: { ...TEXT_VARIANTS.footnote, fontWeight: "normal" },
+    // The navigator sets `end`, which makes a wider badge extend across the icon.
     badge: {
+      end: undefined,
+      start: 20,
+      top: -5,
+      minWidth: 20,
+      height: 20,
+      paddingHorizontal: 2,
+      borderRadius: 10,
+      borderWidth: 2,
+      borderColor: palette.card,
       fontFamily: FONT_FAMILIES.bold,
       fontSize: 11,
+      lineHeight: 16,
       color: palette.onFill,
       backgroundColor: palette.accentFill,
     },
