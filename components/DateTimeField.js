@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useServices } from "../lib/contexts/ServicesContext";
+import { useIsNarrowWindow } from "../lib/hooks/useIsNarrowWindow";
 import PickerSheet from "./overlays/PickerSheet";
 import PickerField from "./PickerField";
 
@@ -7,6 +8,7 @@ import PickerField from "./PickerField";
 export default function DateTimeField({
   mode,
   label,
+  icon,
   pickerValue,
   minimumDate,
   onValueChange,
@@ -14,6 +16,7 @@ export default function DateTimeField({
 }) {
   const { DateTimeControl } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isNarrowWindow = useIsNarrowWindow();
 
   function handleConfirm(selectedValue) {
     setIsPickerOpen(false);
@@ -24,6 +27,7 @@ export default function DateTimeField({
     <>
       <PickerField
         label={label}
+        icon={isNarrowWindow ? undefined : icon}
         onPress={() => setIsPickerOpen(true)}
         {...fieldProps}
       />

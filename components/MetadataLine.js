@@ -27,6 +27,6 @@ export default function MetadataLine({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center", gap: 5 },
+  line: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 5 },
   text: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { Keyboard, StyleSheet } from "react-native";
+import { SPACING } from "../lib/designTokens";
 import { useThemedStyles } from "../lib/hooks/useThemedStyles";
 import { createInputStyles } from "../lib/inputStyles";
 import AppIcon from "./AppIcon";
@@ -39,7 +40,7 @@ export default function PickerField({
         onPress={handlePress}
         style={[inputStyles.box, errorMessage && inputStyles.invalidBox]}
       >
-        <AppIcon name={icon} size={18} color="accent" />
+        {icon && <AppIcon name={icon} size={18} color="accent" />}
         <AppText
           variant="input"
           color={valueText ? "text" : "secondaryText"}
@@ -53,5 +54,5 @@ export default function PickerField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: SPACING.md },
 });

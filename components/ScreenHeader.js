@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../lib/designTokens";
+import { useIsNarrowWindow } from "../lib/hooks/useIsNarrowWindow";
 import BackButton from "./BackButton";
 import HeaderSurface from "./HeaderSurface";
 import TitleBlock from "./TitleBlock";
@@ -14,6 +15,8 @@ export default function ScreenHeader({
   actions,
   children,
 }) {
+  const isNarrowWindow = useIsNarrowWindow();
+
   return (
     <HeaderSurface>
       <View style={styles.header}>
@@ -22,7 +25,7 @@ export default function ScreenHeader({
           {leading}
           <TitleBlock
             role="heading"
-            variant="heading"
+            variant={isNarrowWindow ? "figure" : "heading"}
             numberOfLines={1}
             title={title}
             subtitle={subtitle}

@@ -1,22 +1,27 @@
 import { StyleSheet } from "react-native";
+import { useIsNarrowWindow } from "../../lib/hooks/useIsNarrowWindow";
 import AppText from "../AppText";
 import CompactRow from "../CompactRow";
 import RoundIconButton from "../RoundIconButton";
 
 /** The row at `index` of a list that is being reordered. `onMove` receives the new index. */
 export default function ReorderRow({ title, index, isLast, onMove }) {
+  const isNarrowWindow = useIsNarrowWindow();
+
   return (
     <CompactRow
       title={title}
       leading={
-        <AppText
-          variant="detailBold"
-          color="accent"
-          align="center"
-          style={styles.position}
-        >
-          {index + 1}
-        </AppText>
+        !isNarrowWindow && (
+          <AppText
+            variant="detailBold"
+            color="accent"
+            align="center"
+            style={styles.position}
+          >
+            {index + 1}
+          </AppText>
+        )
       }
       trailing={
         <>

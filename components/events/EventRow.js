@@ -3,6 +3,7 @@ import { memo } from "react";
 import { getEventImageUrl } from "../../lib/guide/eventImage";
 import { useEventAttendance } from "../../lib/hooks/useAttendance";
 import { useGuideDocument } from "../../lib/hooks/useGuideCollection";
+import { useIsNarrowWindow } from "../../lib/hooks/useIsNarrowWindow";
 import CompactRow from "../CompactRow";
 import MetadataLine from "../MetadataLine";
 import EventPills, { buildEventAnnouncement } from "./EventPills";
@@ -18,6 +19,7 @@ function EventRow({
 }) {
   const venue = useGuideDocument("venues", event.venueId);
   const { isAttending, attendeeCount } = useEventAttendance(event);
+  const isNarrowWindow = useIsNarrowWindow();
   const pillProps = { phase, isAttending, attendeeCount };
   const venueName = showsVenue && venue?.name;
   const overlapText = overlappingTitle && `Overlaps with ${overlappingTitle}`;
@@ -32,7 +34,7 @@ function EventRow({
       imageUrl={getEventImageUrl(event, venue)}
       fallbackIcon="calendar-outline"
       hasChevron={false}
-      imageSize={showsVenue ? 88 : 72}
+      imageSize={showsVenue && !isNarrowWindow ? 88 : 72}
       onPress={() => router.navigate(`/events/${event.id}`)}
       style={style}
     >

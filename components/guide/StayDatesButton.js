@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { StyleSheet } from "react-native";
 import { MIN_TOUCH_SIZE, SPACING } from "../../lib/designTokens";
+import { useIsNarrowWindow } from "../../lib/hooks/useIsNarrowWindow";
 import { useStay } from "../../lib/hooks/useStay";
 import { formatStayRange } from "../../lib/timeLabels";
 import AppIcon from "../AppIcon";
@@ -10,6 +11,7 @@ import PressableControl from "../PressableControl";
 export default function StayDatesButton() {
   const router = useRouter();
   const { stay } = useStay();
+  const isNarrowWindow = useIsNarrowWindow();
   const text = stay ? formatStayRange(stay) : "Add your dates";
 
   return (
@@ -25,7 +27,9 @@ export default function StayDatesButton() {
         color="accent"
         variant="detailBold"
       />
-      {stay && <AppIcon name="chevron-down" size={12} color="accent" />}
+      {stay && !isNarrowWindow && (
+        <AppIcon name="chevron-down" size={12} color="accent" />
+      )}
     </PressableControl>
   );
 }

@@ -39,5 +39,5 @@ export default function StayDateFields({ control }) {
 
 const styles = StyleSheet.create({
   fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
-  field: { flexGrow: 1, flexBasis: 150 },
+  field: { flexGrow: 1, flexBasis: 130 },
 });
