@@ -12,7 +12,7 @@ function toggleValue(values, toggledValue) {
     : [...values, toggledValue];
 }
 
-function ChoiceChip({ option, role, isChecked, onPress }) {
+function ChoiceChip({ option, role, isChecked, isCompact, onPress }) {
   const styles = useThemedStyles(createStyles);
   const color = isChecked ? "accent" : "text";
 
@@ -22,7 +22,12 @@ function ChoiceChip({ option, role, isChecked, onPress }) {
       label={option.accessibilityLabel ?? option.label}
       aria-checked={isChecked}
       onPress={onPress}
-      style={[styles.chip, isChecked && styles.checkedChip]}
+      hitSlop={isCompact ? SPACING.xs / 2 : 0}
+      style={[
+        styles.chip,
+        isCompact && styles.compactChip,
+        isChecked && styles.checkedChip,
+      ]}
     >
       {option.icon && <AppIcon name={option.icon} size={16} color={color} />}
       <AppText
@@ -35,13 +40,17 @@ function ChoiceChip({ option, role, isChecked, onPress }) {
   );
 }
 
-/** One chip per `{ value, label, icon }` of `options`. With `isMultiple`, `value` is an array. */
+/**
+ * One chip per `{ value, label, icon }` of `options`. With `isMultiple`, `value` is an array.
+ * With `isCompact`, the chips divide one row equally, which suits labels of up to 3 letters.
+ */
 export default function ChoiceField({
   label,
   options,
   value,
   onValueChange,
   isMultiple = false,
+  isCompact = false,
   errorMessage,
   hint,
   style,
@@ -55,7 +64,7 @@ export default function ChoiceField({
       errorMessage={errorMessage}
       style={style}
     >
-      <View style={styles.chips}>
+      <View style={isCompact ? styles.compactChips : styles.chips}>
         {options.map((option) => (
           <ChoiceChip
             key={String(option.value)}
@@ -64,6 +73,7 @@ export default function ChoiceField({
             isChecked={
               isMultiple ? value.includes(option.value) : value === option.value
             }
+            isCompact={isCompact}
             onPress={() =>
               onValueChange(
                 isMultiple ? toggleValue(value, option.value) : option.value,
@@ -89,6 +99,13 @@ function createStyles(palette) {
       borderWidth: 1.5,
       borderColor: palette.border,
       backgroundColor: palette.card,
+    },
+    compactChips: { flexDirection: "row", gap: SPACING.xs },
+    compactChip: {
+      flex: 1,
+      justifyContent: "center",
+      paddingHorizontal: 0,
+      borderRadius: RADII.control,
     },
     checkedChip: {
       borderColor: palette.accent,

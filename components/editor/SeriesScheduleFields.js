@@ -4,6 +4,7 @@ import {
   seriesDatesSchema,
 } from "../../functions/domain/eventSeries";
 import { useWatch } from "../../lib/formHooks";
+import { useIsNarrowWindow } from "../../lib/hooks/useIsNarrowWindow";
 import ChoiceField from "../ChoiceField";
 import ControlledField from "../ControlledField";
 import DateField from "../DateField";
@@ -34,6 +35,7 @@ export default function SeriesScheduleFields({ control }) {
     control,
     name: ["firstDate", "lastDate", "isoWeekdays", "startTime"],
   });
+  const isNarrowWindow = useIsNarrowWindow();
   const range = { firstDate, lastDate, isoWeekdays };
   const dates = v.safeParse(seriesDatesSchema, range).success
     ? listSeriesDates(range)
@@ -47,6 +49,7 @@ export default function SeriesScheduleFields({ control }) {
         component={ChoiceField}
         label="Every"
         isMultiple
+        isCompact={!isNarrowWindow}
         options={WEEKDAY_OPTIONS}
       />
       <FieldPair>
