@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII, SPACING } from "../../lib/designTokens";
 import { useEntranceProgress } from "../../lib/hooks/useEntranceProgress";
 import { useThemedStyles } from "../../lib/hooks/useThemedStyles";
+import AppText from "../AppText";
 import PillButton from "../PillButton";
-import TitleBlock from "../TitleBlock";
 import OverlayBackdrop from "./OverlayBackdrop";
 
 const SLIDE_DISTANCE = 240;
@@ -40,19 +40,27 @@ export default function SheetPanel({
         style={[styles.panel, positionStyle]}
       >
         <View style={styles.header}>
-          <TitleBlock
-            role="heading"
-            variant="heading"
-            numberOfLines={4}
-            title={title}
-            subtitle={message}
-          />
-          <PillButton
-            label={dismissLabel}
-            variant="control"
-            size="small"
-            onPress={onDismiss}
-          />
+          <View style={styles.titleRow}>
+            <AppText
+              role="heading"
+              variant="heading"
+              numberOfLines={3}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            <PillButton
+              label={dismissLabel}
+              variant="control"
+              size="small"
+              onPress={onDismiss}
+            />
+          </View>
+          {Boolean(message) && (
+            <AppText variant="detail" color="secondaryText" numberOfLines={4}>
+              {message}
+            </AppText>
+          )}
         </View>
         <ScrollView
           alwaysBounceVertical={false}
@@ -77,12 +85,16 @@ function createStyles(palette) {
       backgroundColor: palette.card,
     },
     header: {
-      flexDirection: "row",
-      alignItems: "center",
-      gap: SPACING.md,
+      gap: SPACING.xs,
       padding: SPACING.gutter,
       paddingBottom: SPACING.md,
     },
+    titleRow: {
+      flexDirection: "row",
+      alignItems: "flex-start",
+      gap: SPACING.md,
+    },
+    title: { flex: 1, alignSelf: "center" },
     content: {
       gap: SPACING.lg,
       paddingHorizontal: SPACING.gutter,
