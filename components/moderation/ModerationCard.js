@@ -75,7 +75,6 @@ export default function ModerationCard({
         <TitleBlock
           title={getAuthorName(profile, { isOffline })}
           subtitle={formatRecentTime(createdAt, nowMs)}
-          numberOfLines={2}
         />
         {profile && (
           <SuspensionControl
