@@ -10,7 +10,7 @@ export const ACCOUNT_DELETION_SECTIONS = [
   {
     heading: "What stays",
     paragraphs: [
-      "Your messages, shown as “Deleted user”, unless you choose to delete them too. Reports you made stay without your name.",
+      "Your messages, shown as “Deleted user”, and any reports about them, unless you choose to delete your messages too. Reports you made stay without your name.",
       "If you are suspended, we keep a scrambled fingerprint of your email address until the suspension ends, so it still applies if you sign up again.",
     ],
   },
@@ -34,14 +34,14 @@ export const PRIVACY_NOTICE_SECTIONS = [
     heading: "What we store with an account",
     paragraphs: [
       "To run your account, we store your email address, display name, profile picture, stay dates and contact choice, when you last signed in and when you accepted the community rules.",
-      "We also store the events you're going to, your messages, photos and captions, the people you block, reports by or about you, and any suspension. If you allow notifications, we store your phone's notification token and whether it is an iPhone or Android.",
+      "We also store the events you're going to, your messages and how many you have unread, your photos and captions, the people you block, reports by or about you, and any suspension. A report about a message keeps a copy of it, even if the message is removed. If you allow notifications, we store your phone's notification token and whether it is an iPhone or Android.",
       "We keep all this until you delete it or your account. We show no adverts and never sell your data.",
     ],
   },
   {
     heading: "Who can see it",
     paragraphs: [
-      "Anyone signed in can see your name and messages in the resort chat. People you message also see your picture. You appear on an event's list, with your name and picture, only if you allow attendees to contact you. Approved photos and their captions are public, and are shown without your name.",
+      "Anyone signed in can see your name and messages in the resort chat. People you message, or who message you, also see your picture. You appear on an event's list, with your name and picture, only if you allow attendees to contact you. Approved photos and their captions are public, and are shown without your name.",
       "Our editors see photos waiting for approval and anything that is reported, along with who posted it. They can't open your direct messages, though these aren't end-to-end encrypted. Nobody else in the app can see your email address or stay dates.",
     ],
   },
@@ -49,7 +49,7 @@ export const PRIVACY_NOTICE_SECTIONS = [
     heading: "Security and crash reports",
     paragraphs: [
       "To stop abuse, we count sign-in requests under scrambled fingerprints of your email address and network address, and count what each account sends. These counts are erased within a few days. Our hosting provider's request logs hold network addresses.",
-      "If the app crashes, it can send a report with your phone's model, the app's version and the error. Reports hold no email addresses or message text.",
+      "If the app crashes, it can send a report with the error and technical details such as the app's version. Reports hold no email addresses or message text.",
     ],
   },
   {
