@@ -9,7 +9,7 @@ export class PrerequisiteError extends Error {}
 const REQUIRED_PROGRAMS = [
   {
     command: "java",
-    remedy: "install Java 21, which the Firestore emulator needs",
+    remedy: "install Java 17 or newer, which the Firestore emulator needs",
   },
   {
     command: "firebase",

@@ -6,7 +6,7 @@ import { extractSignInCode } from "../backend/signInMail.js";
 // The CLI prefixes warnings with "⚠" and the functions' own output with ">".
 const EMULATOR_OUTPUT_PATTERN = /^(⚠|>|Error)/;
 const ROUTINE_OUTPUT_PATTERN =
-  /"severity":"DEBUG"|Debugger listening|docs\/inspector|requested "node" version|Java version/;
+  /"severity":"DEBUG"|Debugger listening|For help, see|requested "node" version|Java version/;
 
 export function printEmulatorLine(line) {
   if (
