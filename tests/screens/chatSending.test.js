@@ -16,6 +16,7 @@ import {
 import {
   readDocument,
   updateDocument,
+  waitForDocument,
   writeDocument,
 } from "../support/database";
 import { readPushes, waitForPushes } from "../support/pushInbox";
@@ -286,11 +287,7 @@ describe("refusals", () => {
     await pressButton("Turn on contact");
 
     expect(screen.queryByText("Ben can't reply")).toBeNull();
-    await waitUntil(async () =>
-      expect(await readDocument(`users/${ana.id}`)).toMatchObject({
-        allowContact: true,
-      }),
-    );
+    await waitForDocument(`users/${ana.id}`, { allowContact: true });
   });
 
   test("replaces the composer as soon as the user is suspended", async () => {
