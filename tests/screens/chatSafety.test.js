@@ -1,9 +1,4 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  within,
-} from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import {
   createTestBlock,
   createTestUserPair,
@@ -19,7 +14,7 @@ import {
 import { readCollection, readDocument } from "../support/database";
 import { renderApp } from "../support/renderApp";
 import { createTestUser } from "../support/testData";
-import { pressButton } from "../support/userActions";
+import { pressButton, pressDialogButton } from "../support/userActions";
 import { waitUntil } from "../support/waitUntil";
 
 let ana;
@@ -37,14 +32,6 @@ function waitForReport(expectedFields) {
     expect(await readCollection("reports")).toMatchObject([
       { reporterId: ana.id, senderId: ben.id, ...expectedFields },
     ]),
-  );
-}
-
-async function pressDialogButton(name) {
-  await userEvent.press(
-    within(await screen.findByTestId("confirm-dialog")).getByRole("button", {
-      name,
-    }),
   );
 }
 

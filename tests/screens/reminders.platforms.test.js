@@ -14,7 +14,7 @@ import {
   simulateNotificationTap,
 } from "../support/mocks/expo-notifications";
 import { createPushRecipient, waitForPushes } from "../support/pushInbox";
-import { renderApp } from "../support/renderApp";
+import { renderApp, waitForPathname } from "../support/renderApp";
 import { createTestEvent, createTestVenue } from "../support/testData";
 import { pressButton } from "../support/userActions";
 
@@ -222,7 +222,7 @@ test("opens the event when a tap on its reminder launches the app", async () => 
     onClosed: () => simulateNotificationTap(request.content.data),
   });
 
-  await waitFor(() => expect(app.getPathname()).toBe(`/events/${event.id}`));
+  await waitForPathname(app, `/events/${event.id}`);
 });
 
 test("clears reminders and delivered notifications on sign-out", async () => {
