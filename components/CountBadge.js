@@ -5,14 +5,14 @@ import { useThemedStyles } from "../lib/hooks/useThemedStyles";
 import AppText from "./AppText";
 
 /** Renders nothing when `count` is 0 or unknown. */
-export default function CountBadge({ count, style }) {
+export default function CountBadge({ count }) {
   const styles = useThemedStyles(createStyles);
 
   if (!count) {
     return null;
   }
   return (
-    <View style={[styles.badge, style]}>
+    <View style={styles.badge}>
       <AppText
         variant="badge"
         color="onFill"

@@ -10,7 +10,6 @@ export default function ScreenHeader({
   title,
   subtitle,
   isModal,
-  onBack,
   leading,
   actions,
   children,
@@ -21,7 +20,7 @@ export default function ScreenHeader({
     <HeaderSurface>
       <View style={styles.header}>
         <View style={styles.titleRow}>
-          <BackButton isModal={isModal} onPress={onBack} />
+          <BackButton isModal={isModal} />
           {leading}
           <TitleBlock
             role="heading"
