@@ -10,7 +10,7 @@ import { useGuideDocument } from "../../lib/hooks/useGuideCollection";
 import AppText from "../AppText";
 import PhotoCard from "../guide/PhotoCard";
 import MetadataLine from "../MetadataLine";
-import EventPills, { buildEventAnnouncement } from "./EventPills";
+import EventPills, { buildEventAccessibilityText } from "./EventPills";
 
 export default function EventPhotoCard({ event, isHero = false, style }) {
   const nowMs = useCurrentTime();
@@ -26,7 +26,7 @@ export default function EventPhotoCard({ event, isHero = false, style }) {
   return (
     <PhotoCard
       label={event.title}
-      aria-valuetext={buildEventAnnouncement(
+      aria-valuetext={buildEventAccessibilityText(
         [startText, venue?.name],
         pillProps,
       )}

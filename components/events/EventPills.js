@@ -3,7 +3,7 @@ import StatusPill from "../StatusPill";
 import EventPhasePill, { EVENT_PHASE_PILLS } from "./EventPhasePill";
 
 /** Returns what a screen reader says after an event's title: `details`, then the text of its pills. */
-export function buildEventAnnouncement(
+export function buildEventAccessibilityText(
   details,
   { phase, isAttending, attendeeCount },
 ) {

@@ -6,7 +6,7 @@ import { useGuideDocument } from "../../lib/hooks/useGuideCollection";
 import { useIsNarrowWindow } from "../../lib/hooks/useIsNarrowWindow";
 import CompactRow from "../CompactRow";
 import MetadataLine from "../MetadataLine";
-import EventPills, { buildEventAnnouncement } from "./EventPills";
+import EventPills, { buildEventAccessibilityText } from "./EventPills";
 
 /** `phase` comes from getEventPhase. `overlappingTitle` names another attended event at the same time. */
 function EventRow({
@@ -27,7 +27,7 @@ function EventRow({
   return (
     <CompactRow
       title={event.title}
-      valueText={buildEventAnnouncement(
+      valueText={buildEventAccessibilityText(
         [timeText, venueName, overlapText],
         pillProps,
       )}
