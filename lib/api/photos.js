@@ -12,13 +12,13 @@ function subscribeToPhotos(firebase, constraints, observer) {
   );
 }
 
-export function subscribeToApprovedPhotos(firebase, { maxCount }, observer) {
+export function subscribeToApprovedPhotos(firebase, { limitCount }, observer) {
   return subscribeToPhotos(
     firebase,
     [
       where("status", "==", "approved"),
       orderBy("createdAt", "desc"),
-      limit(maxCount),
+      limit(limitCount),
     ],
     observer,
   );
@@ -33,13 +33,17 @@ export function subscribeToApprovedPhoto(firebase, { photoId }, observer) {
   );
 }
 
-export function subscribeToOwnPhotos(firebase, { userId, maxCount }, observer) {
+export function subscribeToOwnPhotos(
+  firebase,
+  { userId, limitCount },
+  observer,
+) {
   return subscribeToPhotos(
     firebase,
     [
       where("ownerId", "==", userId),
       orderBy("createdAt", "desc"),
-      limit(maxCount),
+      limit(limitCount),
     ],
     observer,
   );

@@ -27,8 +27,8 @@ export function useApprovedPhotos(pagingOptions) {
   return usePagedSubscription(
     APPROVED_PHOTOS_CACHE_KEY,
     PHOTO_PAGE_SIZE,
-    (maxCount, observer) =>
-      subscribeToApprovedPhotos(firebase, { maxCount }, observer),
+    (limitCount, observer) =>
+      subscribeToApprovedPhotos(firebase, { limitCount }, observer),
     pagingOptions,
   );
 }
@@ -40,8 +40,8 @@ export function useOwnPhotoFeed(pagingOptions) {
   const subscription = usePagedSubscription(
     userId ? buildAccountCacheKey(userId, "ownPhotos") : null,
     PHOTO_PAGE_SIZE,
-    (maxCount, observer) =>
-      subscribeToOwnPhotos(firebase, { userId, maxCount }, observer),
+    (limitCount, observer) =>
+      subscribeToOwnPhotos(firebase, { userId, limitCount }, observer),
     userId ? pagingOptions : undefined,
   );
   const storedPhotos = subscription.documents ?? [];
@@ -57,8 +57,8 @@ export function useLatestPhotoFeed() {
   const subscription = usePagedSubscription(
     buildPublicCacheKey("latestPhotos"),
     LATEST_PHOTO_COUNT,
-    (maxCount, observer) =>
-      subscribeToApprovedPhotos(firebase, { maxCount }, observer),
+    (limitCount, observer) =>
+      subscribeToApprovedPhotos(firebase, { limitCount }, observer),
   );
   const photos = useVisiblePhotos(subscription.documents ?? []);
   return { ...subscription, photos };

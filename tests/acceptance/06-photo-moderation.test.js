@@ -41,7 +41,7 @@ function observePhotos(subscribe) {
 async function observeGallery(user) {
   const { firebase } = await createTestClient(user);
   return observePhotos((observer) =>
-    subscribeToApprovedPhotos(firebase, { maxCount: 24 }, observer),
+    subscribeToApprovedPhotos(firebase, { limitCount: 24 }, observer),
   );
 }
 
