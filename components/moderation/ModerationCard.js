@@ -20,10 +20,10 @@ function getAuthorName(profile, { isOffline }) {
 
 function SuspensionControl({ profile, onProfileChange }) {
   const nowMs = useCurrentTime();
-  const { suspendUser, isPending } = useModerationActions();
+  const { confirmAndSuspend, isPending } = useModerationActions();
 
   async function handlePress() {
-    if (await suspendUser(profile)) {
+    if (await confirmAndSuspend(profile)) {
       onProfileChange();
     }
   }

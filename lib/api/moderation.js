@@ -77,7 +77,7 @@ export function resetUserProfile(firebase, { userId, fieldName }) {
   return callFunction(firebase, "resetUserProfile", { userId, fieldName });
 }
 
-export function createSuspension(firebase, { userId, duration }) {
+export function suspendUser(firebase, { userId, duration }) {
   return callFunction(firebase, "suspendUser", { userId, duration });
 }
 

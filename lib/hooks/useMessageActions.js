@@ -12,7 +12,7 @@ export function useMessageActions() {
   const selectOption = useOptionSheet();
   const { reportMessage } = useReportFlow();
   const { confirmBlock } = useBlockFlow();
-  const { removeMessage, suspendUser } = useModerationActions();
+  const { confirmAndRemove, confirmAndSuspend } = useModerationActions();
 
   async function runAction(message, actionName) {
     const sender = {
@@ -26,9 +26,9 @@ export function useMessageActions() {
         onReport: message.hidden ? null : () => reportMessage(message),
       });
     } else if (actionName === "remove") {
-      await removeMessage(message);
+      await confirmAndRemove(message);
     } else if (actionName === "suspend") {
-      await suspendUser(sender);
+      await confirmAndSuspend(sender);
     }
   }
 

@@ -1,4 +1,4 @@
-import { createSuspension, removeRoomMessage } from "../api/moderation";
+import { removeRoomMessage, suspendUser } from "../api/moderation";
 import { useConfirmDialog, useOptionSheet } from "../contexts/OverlayContext";
 import { useServices } from "../contexts/ServicesContext";
 import { REMOVAL_TEXTS } from "../moderation/reportLabels";
@@ -22,7 +22,7 @@ export function useModerationActions() {
   const selectOption = useOptionSheet();
   const { runAction, isPending } = useServerAction();
 
-  async function removeMessage(message) {
+  async function confirmAndRemove(message) {
     if (!(await requestConfirmation(REMOVAL_TEXTS.message.confirmation))) {
       return false;
     }
@@ -32,7 +32,7 @@ export function useModerationActions() {
     );
   }
 
-  async function suspendUser({ userId, displayName }) {
+  async function confirmAndSuspend({ userId, displayName }) {
     const duration = await selectOption({
       title: `Suspend ${displayName}?`,
       message:
@@ -42,11 +42,11 @@ export function useModerationActions() {
     if (!duration) {
       return false;
     }
-    return runAction(() => createSuspension(firebase, { userId, duration }), {
+    return runAction(() => suspendUser(firebase, { userId, duration }), {
       successTitle: `${displayName} is suspended`,
       failureTitle: `Couldn't suspend ${displayName}`,
     });
   }
 
-  return { removeMessage, suspendUser, isPending };
+  return { confirmAndRemove, confirmAndSuspend, isPending };
 }
