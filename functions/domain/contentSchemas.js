@@ -8,10 +8,10 @@ import { cleanText } from "./text.js";
 export const CONTENT_COLLECTION_NAMES = [
   "events",
   "venues",
-  "tracks",
-  "videos",
   "usefulNumbers",
   "announcements",
+  "tracks",
+  "videos",
 ];
 export const ORDERED_COLLECTION_NAMES = ["tracks", "videos"];
 const VENUE_CATEGORIES = ["bar", "club", "pub", "excursion", "beach", "other"];

@@ -2,15 +2,6 @@ import { collection, query, Timestamp, where } from "firebase/firestore";
 import { DAY_MS } from "../../functions/domain/durations";
 import { subscribeToQuery } from "./subscriptions";
 
-export const GUIDE_COLLECTION_NAMES = [
-  "events",
-  "venues",
-  "usefulNumbers",
-  "announcements",
-  "tracks",
-  "videos",
-];
-
 /** Covers the whole of the longest stay. */
 const EVENT_HISTORY_MS = 60 * DAY_MS;
 

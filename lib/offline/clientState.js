@@ -1,9 +1,7 @@
+import { CONTENT_COLLECTION_NAMES } from "../../functions/domain/contentSchemas";
 import { resetConnection } from "../api/connection";
 import { fetchForecast } from "../api/forecast";
-import {
-  GUIDE_COLLECTION_NAMES,
-  subscribeToGuideCollection,
-} from "../api/guideContent";
+import { subscribeToGuideCollection } from "../api/guideContent";
 import { reportError } from "../reportError";
 import { createCollectionSync } from "./collectionSync";
 import { createForecastCache } from "./forecastCache";
@@ -14,7 +12,7 @@ import { createDerivedStore } from "./store";
 import { createSubscriptionRegistry } from "./subscriptionRegistry";
 
 function createGuideSyncs(firebase, storage) {
-  const entries = GUIDE_COLLECTION_NAMES.map((collectionName) => [
+  const entries = CONTENT_COLLECTION_NAMES.map((collectionName) => [
     collectionName,
     createCollectionSync({
       storage,

@@ -5,16 +5,14 @@ import {
   query,
   where,
 } from "firebase/firestore";
+import { CONTENT_COLLECTION_NAMES } from "../../functions/domain/contentSchemas";
 import { subscribeToAttendance } from "../../lib/api/attendance";
 import {
   subscribeToConversation,
   subscribeToInbox,
 } from "../../lib/api/conversations";
 import { fetchForecast } from "../../lib/api/forecast";
-import {
-  GUIDE_COLLECTION_NAMES,
-  subscribeToGuideCollection,
-} from "../../lib/api/guideContent";
+import { subscribeToGuideCollection } from "../../lib/api/guideContent";
 import { subscribeToMessages } from "../../lib/api/messages";
 import {
   subscribeToBlockedTerms,
@@ -41,7 +39,7 @@ const SIGNED_IN_CALLERS = ["owner", "other", "editor"];
 setUpRulesTests();
 
 describe.each([
-  ...[...GUIDE_COLLECTION_NAMES, "forecast"].map((name) => [
+  ...[...CONTENT_COLLECTION_NAMES, "forecast"].map((name) => [
     `${name}/first`,
     { title: "Title" },
     ALL_CALLERS,
@@ -92,7 +90,7 @@ describe.each([
 });
 
 describe("the app's queries", () => {
-  test.each(GUIDE_COLLECTION_NAMES)(
+  test.each(CONTENT_COLLECTION_NAMES)(
     "anyone syncs %s",
     async (collectionName) => {
       expect(
