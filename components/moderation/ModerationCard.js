@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { isUserSuspended } from "../../functions/domain/profile";
+import { formatDisplayName } from "../../lib/chat/displayNames";
 import { RADII, SPACING } from "../../lib/designTokens";
 import { useCurrentTime } from "../../lib/hooks/useCurrentTime";
 import { useIsOffline } from "../../lib/hooks/useIsOffline";
@@ -15,7 +16,7 @@ function getAuthorName(profile, { isOffline }) {
   if (profile === undefined) {
     return isOffline ? "Name not available offline" : "Loading…";
   }
-  return profile?.displayName ?? "Deleted user";
+  return formatDisplayName(profile?.displayName);
 }
 
 function SuspensionControl({ profile, onProfileChange }) {
