@@ -16,10 +16,14 @@ export function useSignOut() {
   const requestConfirmation = useConfirmDialog();
   const { endSession } = useSessionActions();
   const [, saveDeletingUserId] = useLocalSetting("deletingUserId");
+  // The app queues a read mark by itself, so the user would not recognize it as a change.
+  const changeItems = useOutboxItems("mutations").filter(
+    (item) => item.type !== "markConversationRead",
+  );
   const unsentLabels = [
     formatUnsentCount(useOutboxItems("messages"), "message"),
     formatUnsentCount(useOutboxItems("uploads"), "photo"),
-    formatUnsentCount(useOutboxItems("mutations"), "change"),
+    formatUnsentCount(changeItems, "change"),
   ].filter(Boolean);
 
   return async function confirmAndSignOut() {

@@ -97,6 +97,26 @@ describe("the Chat tab", () => {
     ).toBeVisible();
   });
 
+  test("does not count a queued read mark as an unsent change at sign-out", async () => {
+    await sendDirectMessage(ben, ana, { body: "First" });
+    const app = await renderConversation(ana, conversationId);
+    await app.navigate("/chat");
+    await sendDirectMessage(ben, ana, { body: "Second" });
+    await screen.findByText("Second");
+    await app.disconnect();
+    await pressButton(/^Ben/);
+    await screen.findByText("First");
+    await app.navigate("/profile");
+
+    await pressButton("Sign out");
+
+    expect(
+      await screen.findByText(
+        "You'll need a new code by email to sign in again.",
+      ),
+    ).toBeOnTheScreen();
+  });
+
   test("leaves a message unread while the app is in the background", async () => {
     const app = await renderConversation(ana, conversationId);
     await app.moveToBackground();
