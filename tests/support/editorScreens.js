@@ -1,6 +1,6 @@
 import { readCollection } from "./database";
 import { renderApp } from "./renderApp";
-import { createTestUser } from "./testData";
+import { createTestEvent, createTestUser } from "./testData";
 import { waitUntil } from "./waitUntil";
 
 /** Renders the app at `location` for a new editor, who is returned as `editor`. */
@@ -22,4 +22,16 @@ export function waitForStoredContent(
     expect(documents).toMatchObject(expectedDocuments);
     return documents;
   });
+}
+
+export function createFoamParty(date, overrides) {
+  return createTestEvent({
+    title: "Foam party",
+    startsAt: Date.parse(`${date}T23:00+03:00`),
+    ...overrides,
+  });
+}
+
+export function waitForStoredEvents(expectedEvents) {
+  return waitForStoredContent("events", expectedEvents, "startsAt");
 }
