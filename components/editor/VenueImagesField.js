@@ -1,3 +1,4 @@
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { MAX_VENUE_IMAGE_COUNT } from "../../functions/domain/contentSchemas";
 import { RADII, SPACING } from "../../lib/designTokens";
@@ -9,9 +10,31 @@ import ImagePreview from "./ImagePreview";
 import LibraryImageButton from "./LibraryImageButton";
 import UrlField from "./UrlField";
 
+/**
+ * Returns the ref for the invalid input. A refused save focuses the field before its errors have rendered,
+ * so the focus waits for that render. It scrolls the error into view.
+ */
+function useInvalidInputRef(registerField) {
+  const inputRef = useRef(null);
+  const [focusRequestCount, setFocusRequestCount] = useState(0);
+
+  useImperativeHandle(registerField, () => ({
+    focus: () => setFocusRequestCount((count) => count + 1),
+  }));
+  useEffect(() => {
+    inputRef.current?.focus();
+  }, [focusRequestCount]);
+
+  return inputRef;
+}
+
 export default function VenueImagesField({ form: { control, getValues } }) {
   const { field, fieldState } = useController({ control, name: "imageUrls" });
-  const { ref: registerInput, value: imageUrls, onChange, onBlur } = field;
+  const { ref: registerField, value: imageUrls, onChange, onBlur } = field;
+  const invalidInputRef = useInvalidInputRef(registerField);
+  const invalidIndex = imageUrls.findIndex(
+    (_, index) => fieldState.error?.[index],
+  );
 
   function appendUrl(url) {
     // An upload takes seconds, in which the editor can change the other addresses.
@@ -39,8 +62,7 @@ export default function VenueImagesField({ form: { control, getValues } }) {
         <View key={index} style={styles.row}>
           <ImagePreview urlText={url} style={styles.thumbnail} />
           <UrlField
-            // A refused save focuses the registered input, which scrolls its error into view.
-            ref={fieldState.error?.[index] ? registerInput : null}
+            ref={index === invalidIndex ? invalidInputRef : null}
             accessibilityLabel={`Address of photo ${index + 1}`}
             icon={null}
             value={url}
