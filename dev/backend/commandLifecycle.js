@@ -2,6 +2,13 @@ import { PrerequisiteError } from "./prerequisites.js";
 
 const TERMINATION_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
 
+/** Resolves on the first termination signal. The caller must then exit, because the signals no longer do. */
+export function waitForTerminationSignal() {
+  return new Promise((resolve) => {
+    for (const signal of TERMINATION_SIGNALS) process.on(signal, resolve);
+  });
+}
+
 /** Returns a promise that never settles, for a command that runs until it is interrupted. */
 export function waitForInterrupt() {
   return new Promise(() => {});
@@ -13,9 +20,7 @@ export function waitForInterrupt() {
  */
 export async function runCommand(main) {
   const cleanups = [];
-  const signalPromise = new Promise((resolve) => {
-    for (const signal of TERMINATION_SIGNALS) process.on(signal, resolve);
-  });
+  const signalPromise = waitForTerminationSignal();
   try {
     await Promise.race([
       main((cleanup) => cleanups.push(cleanup)),
