@@ -68,6 +68,11 @@ export function isEventInInterval({ startsAt, endsAt }, { startMs, endMs }) {
   return startsAt <= endMs && endsAt >= startMs;
 }
 
+/** To filter a list, call getStayInterval once and isEventInInterval for each event. */
+export function isEventInStay(event, stay) {
+  return isEventInInterval(event, getStayInterval(stay));
+}
+
 /** A stay is over once its last night has ended, at 06:00 on the day after `stayEnd`. */
 export function isStayOver({ stayEnd }, nowMs) {
   return getNightDate(nowMs) > stayEnd;

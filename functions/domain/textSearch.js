@@ -24,3 +24,8 @@ export function buildSearchableText(text) {
 export function includesEveryWord(searchableText, queryWords) {
   return queryWords.every((word) => searchableText.includes(word));
 }
+
+/** True if every word of `query` is a substring of `text`, in any order. A `query` with no words matches any `text`. */
+export function matchesSearchQuery(text, query) {
+  return includesEveryWord(buildSearchableText(text), splitSearchWords(query));
+}

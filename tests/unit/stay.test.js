@@ -5,8 +5,7 @@ import {
   countDaysBetween,
 } from "../../functions/domain/calendarDate";
 import {
-  getStayInterval,
-  isEventInInterval,
+  isEventInStay,
   isStayOver,
   staySchema,
 } from "../../functions/domain/stay";
@@ -14,7 +13,7 @@ import { parseSummerTime } from "../support/summerEvents";
 
 const STAY = { stayStart: "2027-07-05", stayEnd: "2027-07-09" };
 
-describe("the interval of a stay", () => {
+describe("isEventInStay", () => {
   test.each([
     ["starts at 23:45 on the last date", "07-09T23:45", "07-10T04:00", true],
     ["runs into the first date", "07-04T23:00", "07-05T04:00", true],
@@ -31,9 +30,7 @@ describe("the interval of a stay", () => {
       endsAt: parseSummerTime(endText),
     };
 
-    expect(isEventInInterval(event, getStayInterval(STAY))).toBe(
-      expectedResult,
-    );
+    expect(isEventInStay(event, STAY)).toBe(expectedResult);
   });
 });
 

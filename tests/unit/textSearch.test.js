@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import {
+  matchesSearchQuery,
   normalizeSearchText,
   splitSearchWords,
 } from "../../functions/domain/textSearch.js";
@@ -13,11 +14,14 @@ const wordArbitrary = fc.string({
 const wordListArbitrary = fc.array(wordArbitrary, { minLength: 1 });
 const unicodeTextArbitrary = fc.string({ unit: "binary" });
 
-function matchesSearchQuery(text, query) {
+function matchesVenueName(text, query) {
   return searchVenues([{ name: text, description: "" }], query).length === 1;
 }
 
-describe("a text search", () => {
+describe.each([
+  ["matchesSearchQuery", matchesSearchQuery],
+  ["searchVenues", matchesVenueName],
+])("%s", (_name, matchesQuery) => {
   test.each([
     ["cafe", "Café del Mar"],
     ["CAFÉ", "cafe del mar"],
@@ -33,7 +37,7 @@ describe("a text search", () => {
     ["(80s)", "80s night"],
     ["[foam", "Foam Party"],
   ])("the query %j matches %j", (query, text) => {
-    expect(matchesSearchQuery(text, query)).toBe(true);
+    expect(matchesQuery(text, query)).toBe(true);
   });
 
   test.each([
@@ -42,28 +46,26 @@ describe("a text search", () => {
     ["mpa", "Foam Party"],
     ["foam", ""],
   ])("the query %j does not match %j", (query, text) => {
-    expect(matchesSearchQuery(text, query)).toBe(false);
+    expect(matchesQuery(text, query)).toBe(false);
   });
 
   test.each(["", "   ", "?!", ".*", "\\", "🎉"])(
     "the query %j has no words and matches any text",
     (query) => {
-      expect(matchesSearchQuery("Foam Party", query)).toBe(true);
+      expect(matchesQuery("Foam Party", query)).toBe(true);
     },
   );
 
   test("any text matches itself", () => {
     fc.assert(
-      fc.property(unicodeTextArbitrary, (text) =>
-        matchesSearchQuery(text, text),
-      ),
+      fc.property(unicodeTextArbitrary, (text) => matchesQuery(text, text)),
       PROPERTY_OPTIONS,
     );
   });
 
   test("a text matches its words in upper case and in reverse order", () => {
     const property = fc.property(wordListArbitrary, (words) =>
-      matchesSearchQuery(
+      matchesQuery(
         words.join(" "),
         [...words].reverse().join(" ").toUpperCase(),
       ),
@@ -78,7 +80,7 @@ describe("a text search", () => {
       fc.nat(40),
       (words, prefixLength) => {
         const text = words.join(" ");
-        return matchesSearchQuery(text, text.slice(0, prefixLength));
+        return matchesQuery(text, text.slice(0, prefixLength));
       },
     );
 
